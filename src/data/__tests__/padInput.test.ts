@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { ANSWER_FORMATS, MAX_ANSWER_LENGTH, normalizeAnswer } from "../answerFormats";
 import { applyPadKey, typeOnPad } from "../padInput";
