@@ -15,7 +15,7 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
 const importZones = [
   ...layerZones,
   {
-    target: [...LAYERS.map((layer) => `./src/${layer}`), "./src/theme", "./src/App.tsx"],
+    target: [...LAYERS.map((layer) => `./src/${layer}`), "./src/theme", "./src/App.tsx", "./src/registerApp.tsx"],
     from: "./src/platform",
     message: "Only an entry point imports src/platform.",
   },

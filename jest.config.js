@@ -1,3 +1,6 @@
+// A zone with daylight saving time, whatever the machine uses.
+process.env.TZ = "Europe/Berlin";
+
 const ES_MODULE_PACKAGES = ["uuid", "pretty-bytes", "p-limit", "yocto-queue", "react-error-boundary"];
 const REACT_NATIVE_PACKAGES = ["react-native", "@react-native", "@react-navigation", "expo", "@expo"];
 
