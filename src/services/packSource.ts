@@ -1,0 +1,76 @@
+import { type PackIndexEntry, packIndexSchema } from "@/data/packSchemas";
+
+import type { DownloadOptions, FileStore } from "./dependencies";
+import { PackError } from "./packError";
+
+export const INDEX_TIMEOUT_MS = 10_000;
+export const STALL_TIMEOUT_MS = 30_000;
+
+export interface PackSource {
+  fetchIndex(): Promise<PackIndexEntry[]>;
+  downloadArchive(entry: PackIndexEntry, path: string, options: DownloadOptions): Promise<void>;
+}
+
+type HttpPackSourceOptions = {
+  hostUrl: string;
+  fetch: (url: string, init: RequestInit) => Promise<Response>;
+  fileStore: Pick<FileStore, "downloadFile">;
+};
+
+export function createHttpPackSource({ hostUrl, fetch, fileStore }: HttpPackSourceOptions): PackSource {
+  const indexUrl = new URL("/packs/index.json", hostUrl);
+
+  return {
+    async fetchIndex() {
+      const controller = new AbortController();
+      const timer = setTimeout(() => controller.abort(), INDEX_TIMEOUT_MS);
+      try {
+        const response = await fetch(indexUrl.href, {
+          signal: controller.signal,
+          credentials: "omit",
+          headers: { "Cache-Control": "no-cache" },
+        });
+        if (response.status !== 200) throw new Error(`GET ${indexUrl.href} returned status ${response.status}`);
+        return packIndexSchema.parse(await response.json());
+      } finally {
+        clearTimeout(timer);
+      }
+    },
+
+    async downloadArchive(entry, path, { signal, onProgress }) {
+      const url = new URL(entry.url, indexUrl);
+      if (url.origin !== indexUrl.origin)
+        throw new PackError("foreignUrl", `url ${entry.url} is not on ${indexUrl.origin}`);
+
+      const controller = new AbortController();
+      let abortError: PackError | undefined;
+      const abortDownload = (error?: PackError) => {
+        abortError ??= error;
+        controller.abort();
+      };
+      const startStallTimer = () =>
+        setTimeout(
+          () => abortDownload(new PackError("timeout", `No progress for ${STALL_TIMEOUT_MS} ms`)),
+          STALL_TIMEOUT_MS,
+        );
+      let stallTimer = startStallTimer();
+      signal.addEventListener("abort", () => abortDownload());
+      if (signal.aborted) abortDownload();
+
+      const reportProgress = (downloadedBytes: number) => {
+        clearTimeout(stallTimer);
+        stallTimer = startStallTimer();
+        if (downloadedBytes <= entry.sizeBytes) onProgress(downloadedBytes);
+        else abortDownload(new PackError("damaged", `Archive is larger than sizeBytes ${entry.sizeBytes}`));
+      };
+
+      try {
+        await fileStore.downloadFile(url.href, path, { signal: controller.signal, onProgress: reportProgress });
+      } catch (error) {
+        throw abortError ?? error;
+      } finally {
+        clearTimeout(stallTimer);
+      }
+    },
+  };
+}
