@@ -5,9 +5,9 @@ export const ADDRESS_SCRIPTS: ConversationScript[] = [
     difficulty: "easy",
     promptText: "Welche Hausnummer nennt die Frau?",
     turns: [
-      { voice: "male", text: "Guten Abend, steigen Sie ein. Wohin soll ich Sie fahren?" },
+      { voice: "male", text: "Guten Abend, steigen Sie ein. Wohin soll es gehen?" },
       { voice: "female", text: "In die Schillerstraße {answer}, bitte. Das ist das gelbe Haus hinter der Kirche." },
-      { voice: "male", text: "Kein Problem." },
+      { voice: "male", text: "Alles klar." },
     ],
     slots: {
       answer: { form: "cardinal", values: ["42", "67"] },
@@ -56,7 +56,7 @@ export const ADDRESS_SCRIPTS: ConversationScript[] = [
     turns: [
       {
         voice: "male",
-        text: "Guten Tag, hier ist Ihr Paketbote. Ich war gerade bei Ihnen in der Bergstraße {recipient}, aber niemand war zu Hause.",
+        text: "Guten Tag, hier ist Ihr Paketbote. Ich war gerade bei Ihnen im Birkenweg {recipient}, aber niemand war zu Hause.",
       },
       { voice: "male", text: "Ihr Paket liegt jetzt bei Familie Werner in Nummer {answer}." },
     ],
@@ -83,7 +83,7 @@ export const ADDRESS_SCRIPTS: ConversationScript[] = [
     turns: [
       {
         voice: "female",
-        text: "Hallo, Thomas, unsere Ferienwohnung liegt im Seeweg, direkt am Wasser. Einen Schlüssel brauchst du nicht.",
+        text: "Hallo, Thomas, unsere Ferienwohnung liegt direkt am See. Einen Schlüssel brauchst du nicht.",
       },
       { voice: "female", text: "Die Geheimzahl für die Haustür ist {answer}. Gute Fahrt!" },
     ],
@@ -149,11 +149,11 @@ export const ADDRESS_SCRIPTS: ConversationScript[] = [
   },
   {
     difficulty: "hard",
-    promptText: "Welche Telefonnummer hat die Praxis jetzt?",
+    promptText: "Welche Telefonnummer hat die Fahrschule jetzt?",
     turns: [
       {
         voice: "female",
-        text: "Guten Tag, hier ist die Praxis Doktor Weber. Wir sind umgezogen und jetzt am Rathausplatz {houseNumber}.",
+        text: "Guten Tag, unsere Fahrschule ist umgezogen. Sie finden uns jetzt am Rathausplatz {houseNumber}.",
       },
       { voice: "female", text: "Bitte wählen Sie unsere neue Nummer: {answer}." },
     ],

@@ -17,9 +17,9 @@ export const APPOINTMENT_SCRIPTS: ConversationScript[] = [
     difficulty: "easy",
     promptText: "Um wie viel Uhr bekommt die Frau einen Termin?",
     turns: [
-      { voice: "female", text: "Ich möchte mir morgen die Haare schneiden lassen. Haben Sie um {requested} Zeit?" },
+      { voice: "female", text: "Ich möchte mir morgen die Haare schneiden lassen. Geht das um {requested}?" },
       { voice: "male", text: "Da habe ich leider schon eine Kundin. Aber um {answer} ist noch etwas frei." },
-      { voice: "female", text: "Gut, dann komme ich morgen." },
+      { voice: "female", text: "Gut, das passt mir auch." },
     ],
     slots: {
       requested: { form: "officialTime", values: ["15:00", "17:00"] },
@@ -30,12 +30,15 @@ export const APPOINTMENT_SCRIPTS: ConversationScript[] = [
     difficulty: "easy",
     promptText: "In welchem Zimmer sitzt Frau Krüger?",
     turns: [
-      { voice: "male", text: "Entschuldigung, ich habe einen Termin bei Frau Krüger. Ist das Zimmer {guessed}?" },
-      { voice: "female", text: "Nein, Frau Krüger sitzt jetzt in Zimmer {answer}, gleich neben dem Aufzug." },
+      { voice: "male", text: "Entschuldigung, ich habe einen Termin bei Frau Krüger. Wo finde ich sie?" },
+      {
+        voice: "female",
+        text: "In Zimmer {answer}, neben dem Aufzug. Holen Sie bitte vorher in Zimmer {formRoom} Ihr Formular.",
+      },
       { voice: "male", text: "Danke schön." },
     ],
     slots: {
-      guessed: { form: "cardinal", values: ["12", "31"] },
+      formRoom: { form: "cardinal", values: ["12", "31"] },
       answer: { form: "cardinal", values: ["27", "46"] },
     },
   },
@@ -57,8 +60,8 @@ export const APPOINTMENT_SCRIPTS: ConversationScript[] = [
     promptText: "Um wie viel Uhr ist der neue Termin?",
     hasUnambiguousHours: true,
     turns: [
-      { voice: "female", text: "Guten Tag, Herr Becker, hier ist die Praxis Doktor Lange." },
-      { voice: "female", text: "Ihren Termin morgen früh um {previous} müssen wir leider verschieben." },
+      { voice: "female", text: "Guten Tag, Herr Becker, hier spricht Ihre Hausärztin." },
+      { voice: "female", text: "Ihren Termin morgen früh um {previous} muss ich leider verschieben." },
       { voice: "female", text: "Bitte kommen Sie erst um {answer}. Auf Wiederhören." },
     ],
     slots: {
@@ -68,10 +71,10 @@ export const APPOINTMENT_SCRIPTS: ConversationScript[] = [
   },
   {
     difficulty: "medium",
-    promptText: "An welchem Tag ist die Hochzeit?",
+    promptText: "An welchem Datum ist die Hochzeit?",
     turns: [
       { voice: "male", text: "Wir möchten nächstes Jahr heiraten. Ist bei Ihnen im Standesamt noch ein Samstag frei?" },
-      { voice: "female", text: "Ja, Sie haben Glück. Der {answer} ist noch frei." },
+      { voice: "female", text: "Ja, Sie haben Glück. Der {answer} geht noch." },
       { voice: "male", text: "Wunderbar, den nehmen wir." },
     ],
     slots: {
@@ -139,7 +142,7 @@ export const APPOINTMENT_SCRIPTS: ConversationScript[] = [
       { voice: "female", text: "Ich möchte mich für die Deutschprüfung am {requested} anmelden." },
       {
         voice: "male",
-        text: "Die ist leider schon voll. Der nächste freie Termin ist erst im neuen Jahr, am {answer}.",
+        text: "Da sind leider alle Plätze weg. Der nächste Termin ist erst im neuen Jahr, am {answer}.",
       },
       { voice: "female", text: "Schade. Dann melden Sie mich bitte dafür an." },
     ],

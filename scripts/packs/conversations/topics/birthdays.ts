@@ -41,7 +41,7 @@ export const BIRTHDAY_SCRIPTS: ConversationScript[] = [
   },
   {
     difficulty: "easy",
-    promptText: "Wie viele Gäste kommen wirklich?",
+    promptText: "Wie viele Gäste kommen zur Feier?",
     turns: [
       { voice: "female", text: "Wie viele Leute kommen denn zu deinem Geburtstag?" },
       {
@@ -104,7 +104,7 @@ export const BIRTHDAY_SCRIPTS: ConversationScript[] = [
         text: "Denk an die Überraschung für Klara! Sie kommt um {arrival} von der Arbeit nach Hause.",
       },
       { voice: "male", text: "Und wann soll ich bei ihr sein?" },
-      { voice: "female", text: "Um {answer}. Dann können wir uns noch verstecken." },
+      { voice: "female", text: "Um {answer}. Dann können wir noch den Tisch decken." },
     ],
     slots: {
       arrival: { form: "colloquialTime", values: ["18:30", "19:15"] },
@@ -138,14 +138,17 @@ export const BIRTHDAY_SCRIPTS: ConversationScript[] = [
   },
   {
     difficulty: "hard",
-    promptText: "Wann ist der Großvater geboren?",
+    promptText: "Wann wurde der Maler geboren?",
     turns: [
-      { voice: "female", text: "Was für ein schönes altes Foto! Sind das deine Großeltern?" },
-      { voice: "male", text: "Ja. Mein Opa ist am {answer} geboren und meine Oma am {grandmotherBirthDate}." },
+      { voice: "female", text: "Was für ein schönes Bild! Lebt der Maler noch?" },
+      {
+        voice: "male",
+        text: "Leider nicht. Er wurde am {answer} hier im Dorf geboren und ist am {deathDate} gestorben.",
+      },
     ],
     slots: {
       answer: { form: "dativeDate", values: ["28.11.1936", "19.01.1941"] },
-      grandmotherBirthDate: { form: "dativeDate", values: ["04.04.1939", "30.07.1943"] },
+      deathDate: { form: "dativeDate", values: ["04.04.2009", "30.07.2018"] },
     },
   },
   {
@@ -155,11 +158,11 @@ export const BIRTHDAY_SCRIPTS: ConversationScript[] = [
     turns: [
       {
         voice: "female",
-        text: "Bäckerei Vogel, guten Tag. Herr Braun, Sie wollten die Geburtstagstorte morgen früh um {requested} abholen.",
+        text: "Guten Tag, Herr Braun, hier ist die Bäckerei. Sie wollten die Geburtstagstorte morgen früh um {requested} abholen.",
       },
       {
         voice: "female",
-        text: "Das schaffen wir nicht ganz, die Sahne muss noch fest werden. Um {answer} ist sie fertig.",
+        text: "Das schaffen wir leider nicht, ein Kollege ist krank. Die Torte ist erst um {answer} fertig.",
       },
     ],
     slots: {

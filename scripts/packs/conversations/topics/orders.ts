@@ -5,12 +5,12 @@ export const ORDER_SCRIPTS: ConversationScript[] = [
     difficulty: "easy",
     promptText: "Welche Nummer bestellt der Mann für sich?",
     turns: [
-      { voice: "female", text: "Gasthaus Sonne, guten Abend. Was möchten Sie bestellen?" },
+      { voice: "female", text: "Guten Abend, was möchten Sie essen?" },
       {
         voice: "male",
         text: "Für meine Frau bitte die Nummer {otherDish} und für mich die Nummer {answer}, aber ohne Zwiebeln.",
       },
-      { voice: "female", text: "Gern, wir bringen es Ihnen." },
+      { voice: "female", text: "Gern, kommt sofort." },
     ],
     slots: {
       otherDish: { form: "cardinal", values: ["14", "21"] },
@@ -35,7 +35,7 @@ export const ORDER_SCRIPTS: ConversationScript[] = [
     turns: [
       { voice: "male", text: "Ich suche dieses Wörterbuch. Haben Sie das da?" },
       { voice: "female", text: "Leider nicht, aber ich kann es bis morgen bestellen. Es kostet {answer}." },
-      { voice: "male", text: "Ja, bitte machen Sie das." },
+      { voice: "male", text: "Gut, dann hole ich es morgen ab." },
     ],
     slots: {
       answer: { form: "price", values: ["18,00", "24,50"] },
@@ -43,9 +43,9 @@ export const ORDER_SCRIPTS: ConversationScript[] = [
   },
   {
     difficulty: "easy",
-    promptText: "Welche Abholnummer hat die Brille?",
+    promptText: "Wie lautet die Abholnummer?",
     turns: [
-      { voice: "female", text: "Guten Tag, Herr Fischer, hier ist Optik Hartmann. Ihre neue Brille ist da." },
+      { voice: "female", text: "Guten Tag, Herr Fischer, hier ist Ihre Optikerin. Die neue Brille ist da." },
       { voice: "female", text: "Nennen Sie im Laden einfach Ihre Abholnummer: {answer}. Bis bald!" },
     ],
     slots: {
@@ -71,23 +71,28 @@ export const ORDER_SCRIPTS: ConversationScript[] = [
     difficulty: "medium",
     promptText: "An welchem Tag wird das Sofa geliefert?",
     turns: [
-      { voice: "female", text: "Wir haben bei Ihnen ein Sofa bestellt. Kommt es wie geplant am {planned}?" },
-      { voice: "male", text: "Leider nicht, der Stoff fehlt noch. Wir liefern erst am {answer}." },
+      { voice: "male", text: "Ihr Sofa liefern wir im neuen Jahr, am {answer}." },
+      { voice: "female", text: "Geht es auch am {requested}? Da habe ich frei." },
+      { voice: "male", text: "Nein, da ist unser Fahrer im Urlaub." },
+      { voice: "female", text: "Gut, dann bleibt es bei Ihrem Termin." },
     ],
     slots: {
-      planned: { form: "dativeDayAndMonth", values: ["16.12.2027", "23.11.2027"] },
+      requested: { form: "dativeDayAndMonth", values: ["21.01.2028", "14.02.2028"] },
       answer: { form: "dativeDate", values: ["11.01.2028", "03.02.2028"] },
     },
   },
   {
     difficulty: "medium",
-    promptText: "Wie viele Brezeln bestellt die Frau jetzt?",
+    promptText: "Wie viele Brezeln braucht die Schule insgesamt?",
     turns: [
       {
         voice: "female",
-        text: "Guten Morgen, hier ist Frau Sommer von der Grundschule. Wir haben für unser Schulfest {previous} Brezeln bestellt.",
+        text: "Guten Morgen, hier ist die Grundschule. Wir haben für unser Schulfest {previous} Brezeln bestellt.",
       },
-      { voice: "female", text: "Das reicht leider nicht. Bitte liefern Sie uns {answer} Stück. Vielen Dank!" },
+      {
+        voice: "female",
+        text: "Das reicht leider nicht. Bitte liefern Sie uns insgesamt {answer} Stück. Vielen Dank!",
+      },
     ],
     slots: {
       previous: { form: "cardinal", values: ["120", "180"] },
@@ -114,7 +119,7 @@ export const ORDER_SCRIPTS: ConversationScript[] = [
     turns: [
       {
         voice: "male",
-        text: "Guten Tag, Frau Klein, hier ist die Apotheke am Markt. Wir haben Ihre Tabletten bestellt.",
+        text: "Guten Tag, Frau Klein, hier ist Ihre Apotheke. Wir haben Ihre Tabletten bestellt.",
       },
       { voice: "male", text: "Sie können sie heute ab {answer} abholen. Wir haben bis {closing} geöffnet." },
     ],
@@ -160,7 +165,7 @@ export const ORDER_SCRIPTS: ConversationScript[] = [
         voice: "female",
         text: "Unsere neue Küche kostet {total}, und {deposit} haben wir schon angezahlt. Stimmt das?",
       },
-      { voice: "male", text: "Genau. Bei der Lieferung überweisen Sie dann noch {answer}." },
+      { voice: "male", text: "Genau. Nach der Lieferung überweisen Sie dann noch {answer}." },
     ],
     slots: {
       total: { form: "price", values: ["6480,00", "8250,00"] },
@@ -174,13 +179,13 @@ export const ORDER_SCRIPTS: ConversationScript[] = [
     turns: [
       {
         voice: "male",
-        text: "Ich habe am {orderDate} bei Ihnen einen Kühlschrank bestellt. Wie lange habe ich darauf Garantie?",
+        text: "Mein Kühlschrank ist zu laut. Ich habe ihn am {orderDate} bestellt. Habe ich noch Garantie?",
       },
-      { voice: "female", text: "Die Garantie beginnt mit der Lieferung. Sie läuft also bis zum {answer}." },
+      { voice: "female", text: "Ja, es zählt der Tag der Lieferung. Die Garantie läuft noch bis zum {answer}." },
     ],
     slots: {
-      orderDate: { form: "dativeDayAndMonth", values: ["02.03.2027", "12.08.2027"] },
-      answer: { form: "dativeNumericDate", values: ["09.03.2029", "24.08.2029"] },
+      orderDate: { form: "dativeNumericDate", values: ["02.03.2026", "12.08.2026"] },
+      answer: { form: "dativeNumericDate", values: ["09.03.2028", "24.08.2028"] },
     },
   },
 ];

@@ -31,9 +31,9 @@ export const PRICE_SCRIPTS: ConversationScript[] = [
     difficulty: "easy",
     promptText: "Was kostet der Eintritt für das Kind?",
     turns: [
-      { voice: "male", text: "Guten Tag, wir möchten ins Schwimmbad. Was kostet der Eintritt?" },
-      { voice: "female", text: "Für Sie {adultPrice} und für Ihre Tochter {answer}." },
-      { voice: "male", text: "Kann ich mit Karte zahlen?" },
+      { voice: "male", text: "Guten Tag, was kostet der Eintritt ins Schwimmbad?" },
+      { voice: "female", text: "Erwachsene zahlen {adultPrice}, Kinder {answer}." },
+      { voice: "male", text: "Dann bitte eine Karte für mich und eine für meine Tochter." },
     ],
     slots: {
       adultPrice: { form: "price", values: ["6,00", "7,50"] },
@@ -47,7 +47,7 @@ export const PRICE_SCRIPTS: ConversationScript[] = [
       { voice: "male", text: "Liebe Kundinnen und Kunden, wir brauchen Platz für die neue Mode." },
       {
         voice: "male",
-        text: "Nur heute bekommen Sie {coatDiscount} Prozent Rabatt auf alle Mäntel und {answer} Prozent auf alle Schuhe.",
+        text: "Nur heute sind alle Mäntel {coatDiscount} Prozent günstiger, alle Schuhe sogar {answer} Prozent.",
       },
     ],
     slots: {
@@ -134,7 +134,7 @@ export const PRICE_SCRIPTS: ConversationScript[] = [
     turns: [
       {
         voice: "male",
-        text: "Entschuldigung, auf dem Kassenzettel steht für das Hemd {charged}. Ist es nicht reduziert?",
+        text: "Entschuldigung, Sie haben mir für das Hemd {charged} berechnet. Ist es nicht reduziert?",
       },
       { voice: "female", text: "Sie haben recht, es kostet nur {answer}. Sie bekommen {refund} zurück." },
     ],
@@ -150,7 +150,7 @@ export const PRICE_SCRIPTS: ConversationScript[] = [
     turns: [
       {
         voice: "male",
-        text: "Hallo, Frau Neumann, hier ist der Fahrradladen. Bei Ihrem Rad sind leider die Bremsen kaputt.",
+        text: "Hallo, Frau Neumann, hier ist der Fahrradladen. Ihr Rad braucht leider neue Bremsen.",
       },
       {
         voice: "male",
@@ -179,12 +179,12 @@ export const PRICE_SCRIPTS: ConversationScript[] = [
     difficulty: "hard",
     promptText: "Was kostet die Waschmaschine mit Lieferung?",
     turns: [
-      { voice: "female", text: "Die Waschmaschine für {basePrice} gefällt mir. Bringen Sie die auch nach Hause?" },
+      { voice: "female", text: "Die Waschmaschine für {basePrice} gefällt mir. Liefern Sie die auch nach Hause?" },
       { voice: "male", text: "Natürlich, mit Lieferung kostet sie {answer}. Das alte Gerät nehmen wir kostenlos mit." },
     ],
     slots: {
       basePrice: { form: "price", values: ["449,00", "629,00"] },
-      answer: { form: "price", values: ["487,90", "668,50"] },
+      answer: { form: "price", values: ["488,90", "658,50"] },
     },
   },
 ];

@@ -5,7 +5,7 @@ export const RENT_SCRIPTS: ConversationScript[] = [
     difficulty: "easy",
     promptText: "Was kostet das Zimmer im Monat?",
     turns: [
-      { voice: "male", text: "Hallo, ist das Zimmer in eurer Wohngemeinschaft noch frei?" },
+      { voice: "male", text: "Hallo, ich habe eure Anzeige gesehen. Ist das Zimmer noch frei?" },
       { voice: "female", text: "Ja, es ist klein, aber schön hell. Es kostet {answer} im Monat." },
       { voice: "male", text: "Super, kann ich es mir morgen ansehen?" },
     ],
@@ -32,9 +32,9 @@ export const RENT_SCRIPTS: ConversationScript[] = [
     turns: [
       {
         voice: "female",
-        text: "Guten Tag, hier ist Sabine Winter. Sie interessieren sich für meine Wohnung in der Gartenstraße.",
+        text: "Guten Tag, mein Name ist Winter. Sie interessieren sich für meine Wohnung in der Gartenstraße.",
       },
-      { voice: "female", text: "Die Besichtigung ist am Donnerstag um {answer}. Bitte klingeln Sie bei Winter." },
+      { voice: "female", text: "Die Besichtigung ist am Donnerstag um {answer}. Bitte klingeln Sie ganz oben." },
     ],
     slots: {
       answer: { form: "officialTime", values: ["17:30", "18:45"] },
@@ -67,13 +67,16 @@ export const RENT_SCRIPTS: ConversationScript[] = [
   },
   {
     difficulty: "medium",
-    promptText: "Ab wann ist die Wohnung frei?",
+    promptText: "Ab wann kann der Mann einziehen?",
     turns: [
-      { voice: "male", text: "Die Wohnung gefällt uns sehr. Können wir schon am {requested} einziehen?" },
-      { voice: "female", text: "Das geht leider nicht, wir renovieren noch das Bad. Frei ist sie ab dem {answer}." },
+      { voice: "male", text: "Die Wohnung gefällt uns sehr. Wann können wir einziehen?" },
+      {
+        voice: "female",
+        text: "Ab dem {answer}. Die Mieter ziehen zwar am {moveOutDate} aus, aber danach renovieren wir noch.",
+      },
     ],
     slots: {
-      requested: { form: "dativeDayAndMonth", values: ["01.12.2027", "15.11.2027"] },
+      moveOutDate: { form: "dativeDayAndMonth", values: ["30.11.2027", "31.12.2027"] },
       answer: { form: "dativeDate", values: ["15.01.2028", "01.02.2028"] },
     },
   },
@@ -170,7 +173,7 @@ export const RENT_SCRIPTS: ConversationScript[] = [
     turns: [
       {
         voice: "male",
-        text: "Hallo, Laura, ich bin es. Wir haben Post von der Hausverwaltung, die Miete steigt schon wieder.",
+        text: "Hallo, Schatz, wir haben Post von der Hausverwaltung. Die Miete steigt schon wieder.",
       },
       { voice: "male", text: "Ab Juli zahlen wir {answer} statt {previous}. Lass uns heute Abend darüber reden." },
     ],

@@ -43,7 +43,7 @@ export const SALARY_SCRIPTS: ConversationScript[] = [
   },
   {
     difficulty: "easy",
-    promptText: "Wie viel Taschengeld bekommt der Sohn des Mannes?",
+    promptText: "Wie viel Taschengeld bekommt der Sohn im Monat?",
     turns: [
       { voice: "female", text: "Meine Tochter möchte mehr Taschengeld. Wie viel bekommt denn dein Sohn?" },
       { voice: "male", text: "{answer} im Monat. Aber das Geld ist immer schnell weg." },
@@ -106,12 +106,12 @@ export const SALARY_SCRIPTS: ConversationScript[] = [
   },
   {
     difficulty: "medium",
-    promptText: "Wie viel verdient der Mann jetzt im Monat?",
+    promptText: "Wie viel verdient Felix jetzt im Monat?",
     turns: [
       { voice: "male", text: "Hallo, Oma, hier ist Felix. Die Ausbildung in der Tischlerei macht mir richtig Spaß." },
       {
         voice: "male",
-        text: "Im Moment verdiene ich {answer} im Monat, nächstes Jahr sind es dann schon {later}. Bis bald!",
+        text: "Jetzt verdiene ich {answer} im Monat, nächstes Jahr sind es dann schon {later}. Bis bald!",
       },
     ],
     slots: {
@@ -154,7 +154,7 @@ export const SALARY_SCRIPTS: ConversationScript[] = [
     turns: [
       {
         voice: "female",
-        text: "Guten Tag, Herr Koch, hier ist Frau Berger aus der Personalabteilung. Für Ihr Gehalt fehlt uns noch die Bankverbindung.",
+        text: "Guten Tag, Herr Koch, hier spricht Berger von der Personalabteilung. Für Ihr Gehalt fehlt uns noch die Bankverbindung.",
       },
       { voice: "female", text: "Sie erreichen mich heute unter {answer}." },
     ],
@@ -168,7 +168,7 @@ export const SALARY_SCRIPTS: ConversationScript[] = [
     turns: [
       {
         voice: "female",
-        text: "Für Ihre Betriebsrente brauche ich noch ein Datum. Sie arbeiten seit dem {recorded} bei uns, richtig?",
+        text: "Für Ihr Zeugnis brauche ich noch ein Datum. Sie arbeiten seit dem {recorded} bei uns, richtig?",
       },
       { voice: "male", text: "Nein, schon länger. Angefangen habe ich am {answer}." },
     ],

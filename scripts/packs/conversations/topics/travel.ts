@@ -53,13 +53,16 @@ export const TRAVEL_SCRIPTS: ConversationScript[] = [
   },
   {
     difficulty: "medium",
-    promptText: "Wann kommt der Zug heute in Hannover an?",
+    promptText: "Wann kommen die Fahrgäste in Hannover an?",
     turns: [
       { voice: "male", text: "Sehr geehrte Fahrgäste, wegen einer Baustelle haben wir leider Verspätung." },
-      { voice: "male", text: "Wir erreichen Hannover nicht um {planned}, sondern erst um {answer}." },
+      {
+        voice: "male",
+        text: "Wir sind erst um {answer} in Hannover. Der Zug nach Bremen um {connection} kann nicht warten.",
+      },
     ],
     slots: {
-      planned: { form: "officialTime", values: ["14:28", "19:32"] },
+      connection: { form: "officialTime", values: ["14:45", "19:52"] },
       answer: { form: "officialTime", values: ["14:53", "20:07"] },
     },
   },
@@ -100,7 +103,7 @@ export const TRAVEL_SCRIPTS: ConversationScript[] = [
         voice: "female",
         text: "Liebe Reisegruppe, wir sind jetzt in Heidelberg. Die Führung durch das Schloss beginnt um {tourStart}.",
       },
-      { voice: "female", text: "Danach haben Sie frei. Bitte seien Sie um {answer} wieder hier am Bus." },
+      { voice: "female", text: "Danach haben Sie Freizeit. Bitte seien Sie um {answer} wieder hier am Bus." },
     ],
     slots: {
       tourStart: { form: "colloquialTime", values: ["13:30", "14:15"] },
@@ -151,7 +154,7 @@ export const TRAVEL_SCRIPTS: ConversationScript[] = [
     difficulty: "hard",
     promptText: "An welchem Tag fliegt der Mann zurück?",
     turns: [
-      { voice: "male", text: "Mein Rückflug ist am {previous}. Kann ich noch etwas länger bleiben?" },
+      { voice: "male", text: "Mein Rückflug ist am {previous}. Kann ich auch etwas später fliegen?" },
       { voice: "female", text: "Ja, am {answer} ist noch ein Platz frei." },
       { voice: "male", text: "Sehr gut, dann buchen Sie bitte um." },
     ],
@@ -164,8 +167,8 @@ export const TRAVEL_SCRIPTS: ConversationScript[] = [
     difficulty: "hard",
     promptText: "Was kostet die Reise im September?",
     turns: [
-      { voice: "female", text: "Was kostet eine Woche an der Ostsee für uns beide?" },
-      { voice: "male", text: "Im August {highSeason}. Im September zahlen Sie für dasselbe Hotel nur {answer}." },
+      { voice: "female", text: "Was kostet eine Woche an der Ostsee für meinen Mann und mich?" },
+      { voice: "male", text: "Im August {highSeason}. Im September zahlen Sie für dieselbe Reise nur {answer}." },
       { voice: "female", text: "Dann fahren wir lieber im September." },
     ],
     slots: {
