@@ -78,7 +78,7 @@ function splitFields(format: AnswerFormat, text: string): AnswerField[] {
   return (separator ? text.split(separator) : [text]).map((fieldText, fieldIndex) => ({
     separator:
       separator && fieldIndex > 0
-        ? [{ character: separator, isOptional: format === "money" && /^0{0,2}$/.test(fieldText) }]
+        ? [{ character: separator, isOptional: format === "money" && fieldIndex === 1 && /^0*$/.test(fieldText) }]
         : [],
     characters: [...fieldText].map((character, index) => ({
       character,

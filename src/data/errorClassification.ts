@@ -10,8 +10,8 @@ import type { ErrorCause, ErrorType } from "./errorTypes";
 import type { ClipItem } from "./packSchemas";
 
 /**
- * Where two causes explain an answer, the earlier one wins: a value that was really spoken beats a misheard one, and
- * "halb zwei" typed as 2:30 is about "halb", not about zwei and drei.
+ * Where two causes explain an answer, the earlier one applies: a value that was really spoken is likelier than a
+ * misheard one, and "1200" for 12,00 lacks a comma rather than having two extra zeros.
  */
 const RULES: Record<ErrorCause, ErrorRule> = {
   distractor: distractorRule,

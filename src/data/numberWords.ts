@@ -26,7 +26,7 @@ const IRREGULAR_ORDINAL_STEMS = new Map([
 ]);
 
 const SCALE_PATTERN = /((?:hundert|tausend)(?:ste[mnrs]?)?)/i;
-const ORDINAL_PATTERN = /^(?:(.+(?:ig|hundert|tausend))s|(.+))te[mnrs]?$/;
+const ORDINAL_PATTERN = /^(?:(.*(?:ig|hundert|tausend))s|(.+))te[mnrs]?$/;
 
 /** Returns the word for a `value` of 0–19 or a multiple of ten below 100. */
 export function spellSimpleNumber(value: number): string | undefined {

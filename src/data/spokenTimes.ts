@@ -1,64 +1,65 @@
 import { joinTokens, type SpokenToken } from "./spokenTokens";
 import { getHourFractionMinutes, isOrdinalWord } from "./transcriptWords";
 
-/** A clock time as it is spoken. "fünf vor halb acht" is hour 8, fractionMinutes 30 and offsetMinutes -5. */
+/** A clock time as it is spoken. "fünf vor halb acht" has hour 8, fractionMinutes 30 and offsetMinutes -5. */
 export type SpokenTime = {
-  phrase: string;
   hourToken: SpokenToken;
   hour: number;
   /** "halb", "dreiviertel" or the regional "viertel" directly before the hour. */
   fractionToken?: SpokenToken;
   fractionMinutes: number;
-  /** "vor" or "nach". */
-  directionToken?: SpokenToken;
   minuteToken?: SpokenToken;
   offsetMinutes: number;
+  /** The whole phrase, if it counts the minutes with "vor" or "nach". */
+  relativePhrase?: string;
 };
 
-const TIME_PREPOSITION_PATTERN = /^(um|gegen|ab|bis|von|auf|punkt|ist)$/;
+const TIME_PREFIX_PATTERN = /^(um|gegen|ab|bis|von|auf|punkt|ist)$/;
 
 /** Returns every phrase that can be read as a clock time. Phrases may overlap. */
 export function listSpokenTimes(tokens: SpokenToken[]): SpokenTime[] {
-  return tokens.flatMap((hourToken, index) => {
+  const times: SpokenTime[] = [];
+  tokens.forEach((hourToken, hourIndex) => {
     const hour = hourToken.value;
-    if (hour === null || hour > 24 || isOrdinalWord(hourToken)) return [];
-    const base = { hourToken, hour, fractionMinutes: 0, offsetMinutes: 0 };
-    const fields = parseColloquialTime(tokens, index) ?? parseOfficialTime(tokens, index);
-    return fields ? [{ ...base, ...fields }] : [];
+    if (hour === null || hour > 24 || isOrdinalWord(hourToken)) return;
+    const fullHour = { hourToken, hour, fractionMinutes: 0, offsetMinutes: 0 };
+    const time = parseColloquialTime(fullHour, tokens, hourIndex) ?? parseOfficialTime(fullHour, tokens, hourIndex);
+    if (time) times.push(time);
   });
+  return times;
 }
 
-/** Returns the minutes after midnight, which are negative for "zehn vor null". */
+/** Returns the minutes after midnight for the hour as it is spoken: 450 for "halb acht". */
 export function getSpokenMinutes(time: SpokenTime): number {
   return time.hour * 60 - time.fractionMinutes + time.offsetMinutes;
 }
 
-type TimeFields = Pick<SpokenTime, "phrase"> & Partial<SpokenTime>;
+function parseColloquialTime(fullHour: SpokenTime, tokens: SpokenToken[], hourIndex: number): SpokenTime | undefined {
+  const fractionToken = tokens[hourIndex - 1];
+  const fractionMinutes = getHourFractionMinutes(fractionToken);
+  const fractionTime = fractionMinutes ? { ...fullHour, fractionToken, fractionMinutes } : undefined;
 
-function parseColloquialTime(tokens: SpokenToken[], hourIndex: number): TimeFields | undefined {
-  const fractionMinutes = getHourFractionMinutes(tokens[hourIndex - 1]);
-  const fraction = fractionMinutes ? { fractionToken: tokens[hourIndex - 1], fractionMinutes } : undefined;
-  const directionIndex = hourIndex - (fraction ? 2 : 1);
-  const directionToken = tokens[directionIndex];
+  const directionIndex = hourIndex - (fractionTime ? 2 : 1);
+  const direction = tokens[directionIndex]?.lowercaseText;
+  if (direction !== "vor" && direction !== "nach") return fractionTime;
+
   const minuteIndex = directionIndex - (/^minuten?$/.test(tokens[directionIndex - 1]?.lowercaseText ?? "") ? 2 : 1);
   const minuteToken = tokens[minuteIndex];
   const minutes = minuteToken?.lowercaseText === "viertel" ? 15 : minuteToken?.value;
-
-  if (minutes && directionToken && /^(vor|nach)$/.test(directionToken.lowercaseText)) {
-    const offsetMinutes = directionToken.lowercaseText === "vor" ? -minutes : minutes;
-    const phrase = joinTokens(tokens.slice(minuteIndex, hourIndex + 1));
-    return { ...fraction, phrase, directionToken, minuteToken, offsetMinutes };
-  }
-  return fraction && { ...fraction, phrase: joinTokens(tokens.slice(hourIndex - 1, hourIndex + 1)) };
+  if (!minutes) return fractionTime;
+  return {
+    ...(fractionTime ?? fullHour),
+    minuteToken,
+    offsetMinutes: direction === "vor" ? -minutes : minutes,
+    relativePhrase: joinTokens(tokens.slice(minuteIndex, hourIndex + 1)),
+  };
 }
 
-function parseOfficialTime(tokens: SpokenToken[], hourIndex: number): TimeFields | undefined {
+function parseOfficialTime(fullHour: SpokenTime, tokens: SpokenToken[], hourIndex: number): SpokenTime | undefined {
   const hasUhr = tokens[hourIndex + 1]?.lowercaseText === "uhr";
-  // Without "Uhr" or a preposition the number may count anything: "drei Personen".
-  if (!hasUhr && !TIME_PREPOSITION_PATTERN.test(tokens[hourIndex - 1]?.lowercaseText ?? "")) return undefined;
+  // Without "Uhr" or a word such as "um", the number may count anything: "drei Personen".
+  if (!hasUhr && !TIME_PREFIX_PATTERN.test(tokens[hourIndex - 1]?.lowercaseText ?? "")) return undefined;
   const minuteIndex = hourIndex + (hasUhr ? 2 : 1);
   const minuteToken = tokens[minuteIndex - 1]?.trailingPunctuation ? undefined : tokens[minuteIndex];
-  if (!minuteToken?.value) return { phrase: joinTokens(tokens.slice(hourIndex, minuteIndex)) };
-  const phrase = joinTokens(tokens.slice(hourIndex, minuteIndex + 1));
-  return { phrase, minuteToken, offsetMinutes: minuteToken.value };
+  return minuteToken?.value ? { ...fullHour, minuteToken, offsetMinutes: minuteToken.value } : fullHour;
 }

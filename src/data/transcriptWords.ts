@@ -1,12 +1,13 @@
-import { type NumberSegment, parseNumberWord } from "./numberWords";
+import { type NumberSegment, parseNumberWord, sumSegments } from "./numberWords";
 
 export type TranscriptWord = {
   leadingPunctuation: string;
   text: string;
   trailingPunctuation: string;
   lowercaseText: string;
-  /** Null unless the word is a number in this sentence. */
+  /** `segments` and `value` are null unless the word is a number in this sentence. */
   segments: NumberSegment[] | null;
+  value: number | null;
 };
 
 const MONTHS = "januar februar märz april mai juni juli august september oktober november dezember".split(" ");
@@ -45,12 +46,14 @@ export function isOrdinalWord(word: TranscriptWord | undefined): boolean {
 function parseWord(token: string): TranscriptWord {
   const match = WORD_PATTERN.exec(token);
   const text = match?.[2] ?? "";
+  const segments = parseNumberWord(text);
   return {
     leadingPunctuation: match?.[1] ?? "",
     text,
     trailingPunctuation: match?.[3] ?? "",
     lowercaseText: text.toLowerCase(),
-    segments: parseNumberWord(text),
+    segments,
+    value: segments && sumSegments(segments),
   };
 }
 
@@ -59,11 +62,13 @@ function resolveAmbiguity(word: TranscriptWord, previous?: TranscriptWord, next?
   if (ARTICLE_PATTERN.test(word.lowercaseText)) {
     const noun = next && !word.trailingPunctuation ? next.lowercaseText : "";
     const isNumber = COUNTED_NOUN_PATTERN.test(noun) || (word.lowercaseText === "ein" && noun === "uhr");
-    return { ...word, segments: isNumber ? [{ text: word.text, value: 1, isOrdinal: false }] : null };
+    if (!isNumber) return { ...word, segments: null, value: null };
+    return { ...word, segments: [{ text: word.text, value: 1, isOrdinal: false }], value: 1 };
   }
   if (AMBIGUOUS_ORDINAL_PATTERN.test(word.lowercaseText)) {
     const isInDate = isOrdinalWord(previous) || getMonthNumber(next) !== undefined;
-    return isInDate || DETERMINER_PATTERN.test(previous?.lowercaseText ?? "") ? word : { ...word, segments: null };
+    const isOrdinal = isInDate || DETERMINER_PATTERN.test(previous?.lowercaseText ?? "");
+    return isOrdinal ? word : { ...word, segments: null, value: null };
   }
   return word;
 }

@@ -45,9 +45,10 @@ function diagnoseDate(fields: number[], typed: string): Explanation | undefined 
 function diagnoseTime(fields: number[], typed: string): Explanation | undefined {
   const [hour, minute] = fields;
   const hourPattern = hour === 0 ? "(0?0|24)" : `0?${hour}`;
-  const minutePattern = minute === 0 ? "0{0,2}" : `0?${minute}`;
-  if (!new RegExp(`^${hourPattern}\\D?${minutePattern}$`).test(typed)) return undefined;
   const expected = formatAnswerFields("time", fields);
+  // For 9:04, "904" and "9:4" match, but not "94". A full hour may lack its minutes.
+  const minutePattern = `(\\D?${expected.slice(-2)}|\\D${minute}${minute === 0 ? "|:?" : ""})`;
+  if (!new RegExp(`^${hourPattern}${minutePattern}$`).test(typed)) return undefined;
   if (/^24:\d\d$/.test(typed)) {
     return {
       title: "After midnight the hour is 0",
@@ -63,15 +64,13 @@ function diagnoseTime(fields: number[], typed: string): Explanation | undefined 
 }
 
 function diagnoseMoney(fields: number[], typed: string): Explanation | undefined {
-  const [euros, cents = 0] = fields;
+  const [euros, cents] = fields;
   const expected = formatAnswerFields("money", fields);
   const centDigits = expected.slice(-2);
   if (new RegExp(`^${euros},${centDigits}0+$`).test(typed)) {
     return { title: "Cents take only two digits", body: `You heard it right. Write ${expected}, not ${typed}.` };
   }
-  // "12,5" is a valid spelling of 12,50, so "125" lacks only the comma as well.
-  const centPattern = cents > 0 ? centDigits.replace(/0$/, "0?") : centDigits;
-  if (!new RegExp(euros === 0 ? `^0*\\.?${cents}$` : `^${euros}\\.?${centPattern}$`).test(typed)) return undefined;
+  if (!new RegExp(euros === 0 ? `^0*\\.?${cents}$` : `^${euros}\\.?${centDigits}$`).test(typed)) return undefined;
   const consequence = typed.includes(".") ? "" : ` Without it, you typed ${Number(typed)} euros.`;
   return { title: "The comma is missing", body: `A comma separates euros from cents: ${expected}.${consequence}` };
 }

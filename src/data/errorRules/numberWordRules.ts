@@ -2,6 +2,7 @@ import { formatAnswerFields } from "../answerFields";
 import { getSegmentWeight, isScaleSegment, type NumberSegment, spellSimpleNumber } from "../numberWords";
 import { type ClipItem, getAnswerFormat } from "../packSchemas";
 import { listSpokenAnswers, type SpokenAnswer } from "../spokenAnswers";
+import { getSpokenMinutes } from "../spokenTimes";
 import { createPredictionRule, type Explanation, type PredictedError } from "./errorRule";
 
 /** A way to mishear a word for 0–99. */
@@ -104,6 +105,8 @@ function listSubstitutions({ tokens, time }: SpokenAnswer, confusion: Confusion)
       const misheardValue = isScaleSegment(segment) ? undefined : confusion.getMisheardValue(segment);
       if (misheardValue === undefined) return;
       const fieldDelta = (misheardValue - segment.value) * getSegmentWeight(segments, index) * sign;
+      // "Viertel vor zwei" typed as 2:45 suggests that the learner kept the hour, not that they heard "drei".
+      if (time && token === time.hourToken && fieldDelta === 1 && getSpokenMinutes(time) < time.hour * 60) return;
       substitutions.push({ segment, misheardValue, fieldIndex, fieldDelta });
     });
   });

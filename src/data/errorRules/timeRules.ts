@@ -15,7 +15,7 @@ export const halfHourRule = createPredictionRule((item) =>
 
 export const beforeAfterRule = createPredictionRule((item) =>
   listAcceptedTimes(item)
-    .filter(({ time }) => time.directionToken)
+    .filter(({ time }) => time.relativePhrase)
     .map(({ time, minutes }) => ({
       answer: formatClockMinutes(minutes - 2 * time.offsetMinutes),
       explain: () => explainDirection(time, minutes),
@@ -39,19 +39,19 @@ function explainHourFraction(time: SpokenTime, minutes: number): Explanation {
     `${formatClockMinutes(fractionTime + time.fractionMinutes)}, so ${formatClockMinutes(fractionTime)}`;
   return {
     title: `“${fractionWord}” names the next hour`,
-    body: time.directionToken
-      ? `${rule}. That makes “${time.phrase}” ${formatClockMinutes(minutes)}.`
+    body: time.relativePhrase
+      ? `${rule}. That makes “${time.relativePhrase}” ${formatClockMinutes(minutes)}.`
       : `${rule}, not ${formatClockMinutes(minutes + 60)}.`,
   };
 }
 
-function explainDirection({ phrase, offsetMinutes }: SpokenTime, minutes: number): Explanation {
+function explainDirection({ relativePhrase, offsetMinutes }: SpokenTime, minutes: number): Explanation {
   const [germanWord, meaning, opposite] = offsetMinutes < 0 ? ["vor", "before", "after"] : ["nach", "after", "before"];
   const distance = Math.abs(offsetMinutes) === 1 ? "1 minute" : `${Math.abs(offsetMinutes)} minutes`;
   return {
     title: `“${germanWord}” means ${meaning}, not ${opposite}`,
     body:
-      `“${phrase}” is ${distance} ${meaning} ${formatClockMinutes(minutes - offsetMinutes)}, ` +
+      `“${relativePhrase}” is ${distance} ${meaning} ${formatClockMinutes(minutes - offsetMinutes)}, ` +
       `so ${formatClockMinutes(minutes)}, not ${formatClockMinutes(minutes - 2 * offsetMinutes)}.`,
   };
 }

@@ -100,7 +100,7 @@ function explainPlaceValue(item: ClipItem, expectedDigits: string, typedDigits: 
   if (!largestScale) return `“${token.text}” is ${expectedDigits}, not ${typedDigits}.`;
   const digitCount = String(largestScale.value).length - 1;
   return (
-    `“${largestScale.text}” stands for exactly ${DIGIT_COUNT_WORDS[digitCount]} more digits. ` +
+    `Exactly ${DIGIT_COUNT_WORDS[digitCount]} digits come after “${largestScale.text}”. ` +
     `Here ${expectedDigits.slice(0, -digitCount)} is followed by ${expectedDigits.slice(-digitCount)}, ` +
     `which makes ${groupDigits(Number(expectedDigits))}.`
   );
