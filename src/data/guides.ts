@@ -210,11 +210,11 @@ export const GUIDES: Record<Category, GuideRule[]> = {
     },
     {
       title: "Wait for the correction",
-      body: "The first number is often not the answer. After “nein”, “leider” or “sondern”, expect a new one.",
+      body: "The first number is often not the answer. After “nein”, “leider” or “erst”, expect a new one.",
       examples: [
-        { german: "Das geht leider nicht", answer: "Sorry, that won’t work" },
+        { german: "Leider nicht", answer: "I’m afraid not" },
         { german: "Richtig ist", answer: "The right one is" },
-        { german: "sondern erst um", answer: "but not until" },
+        { german: "erst um", answer: "not until" },
       ],
     },
     {
