@@ -1,6 +1,15 @@
-import { type AudioStatus, createAudioPlayer, setAudioModeAsync } from "expo-audio";
+import { type AudioMode, type AudioStatus, createAudioPlayer, setAudioModeAsync } from "expo-audio";
 
 import type { AudioEvent, AudioPlayer } from "@/services/dependencies";
+
+/**
+ * react-native-volume-manager keeps the iOS audio session active while the app is open, so any other interruptionMode
+ * would lower or stop the audio of other apps for that whole time.
+ */
+const AUDIO_MODE: Partial<AudioMode> = { playsInSilentMode: true, interruptionMode: "mixWithOthers" };
+
+/** The default tolerance of a seek is unlimited on iOS. */
+const SEEK_TOLERANCE_MS = 0;
 
 function toEvent(status: AudioStatus): AudioEvent | null {
   if (status.error) return { type: "error" };
@@ -11,21 +20,31 @@ function toEvent(status: AudioStatus): AudioEvent | null {
 }
 
 export function createExpoAudioPlayer(): AudioPlayer {
-  let audioModeRequest: Promise<void> | undefined;
+  let isAudioModeSet = false;
+
+  /** Runs at the first play, because react-native-volume-manager sets its own iOS audio category as it loads. */
+  async function ensureAudioMode() {
+    if (isAudioModeSet) return;
+    await setAudioModeAsync(AUDIO_MODE);
+    isAudioModeSet = true;
+  }
 
   return {
     load(uri, onEvent) {
-      // Set at first use, because react-native-volume-manager selects a category that obeys the silent switch as it loads.
-      audioModeRequest ??= setAudioModeAsync({ playsInSilentMode: true, interruptionMode: "duckOthers" });
+      // iOS reports volume changes only to an active audio session.
       const player = createAudioPlayer(null, { keepAudioSessionActive: true });
       let isLoaded = false;
-      let playCount = 0;
-      let isPlayRequested = false;
+      let hasPlayed = false;
+      // An object, so that a play that awaited can tell whether it is still the latest request.
+      let playRequest: object | null = null;
 
       const subscription = player.addListener("playbackStatusUpdate", (status) => {
-        if (!isLoaded && status.isLoaded && status.duration > 0) {
+        // expo-audio resumes a clip on return to the foreground, even if pause() was called in the background.
+        if (status.playing && !playRequest) return player.pause();
+        if (!isLoaded && status.isLoaded && !status.error) {
           isLoaded = true;
-          onEvent({ type: "loaded", durationMs: status.duration * 1000 });
+          // iOS sends this status once, and its duration is 0 if the item became ready before the player.
+          onEvent({ type: "loaded", durationMs: player.duration * 1000 });
         }
         const event = toEvent(status);
         if (event) onEvent(event);
@@ -33,23 +52,26 @@ export function createExpoAudioPlayer(): AudioPlayer {
       // Only after subscribing, so that no load error is missed.
       player.replace({ uri });
 
+      function pause() {
+        playRequest = null;
+        player.pause();
+      }
+
       return {
         async play(speed) {
-          isPlayRequested = true;
-          await audioModeRequest;
-          if (isPlayRequested && playCount++ > 0) await player.seekTo(0);
-          if (!isPlayRequested) return;
+          const request = {};
+          playRequest = request;
+          await ensureAudioMode();
+          if (playRequest === request && hasPlayed) await player.seekTo(0, SEEK_TOLERANCE_MS, SEEK_TOLERANCE_MS);
+          if (playRequest !== request) return;
+          hasPlayed = true;
           player.setPlaybackRate(speed, "high");
           player.play();
         },
-        pause() {
-          isPlayRequested = false;
-          player.pause();
-        },
+        pause,
         release() {
-          isPlayRequested = false;
           subscription.remove();
-          player.pause();
+          pause();
           player.remove();
           player.release();
         },

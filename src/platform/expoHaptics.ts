@@ -9,6 +9,6 @@ const EFFECTS: Record<HapticEffect, () => Promise<void>> = {
 };
 
 export const expoHaptics: Haptics = {
-  // A device without a vibration motor rejects, which the learner need not know.
+  // A failed vibration is not worth a message.
   play: (effect) => void EFFECTS[effect]().catch(() => undefined),
 };
