@@ -19,7 +19,7 @@ const LICENSE_OVERRIDES: Record<string, { license: string; fileName: string }> =
 
 const LICENSE_FILE_PATTERN = /^licen[cs]e(\.md|\.txt)?$/i;
 const COPYRIGHT_LINE_PATTERN = /^ *Copyright (\([cC]\)|©|\d).*$/gm;
-const MIT_TITLE_PATTERN = /^[# (]*(The )?MIT License.*$/gim;
+const TITLE_PATTERN = /^[# (]*(The )?(MIT|ISC) License.*$/gim;
 
 const packageSchema = z.object({
   name: z.string(),
@@ -31,7 +31,12 @@ const packageSchema = z.object({
 function unwrapParagraphs(text: string): string {
   return text
     .split(/\n\s*\n/)
-    .map((paragraph) => paragraph.replace(/-{5,}/g, "").replace(/\s+/g, " ").trim())
+    .map((paragraph) =>
+      paragraph
+        .replace(/[-=]{5,}/g, "")
+        .replace(/\s+/g, " ")
+        .trim(),
+    )
     .filter(Boolean)
     .join("\n\n");
 }
@@ -41,7 +46,7 @@ export function parseLicenseFile(content: string): { copyright: string; text: st
   const copyrightLines = new Set(content.match(COPYRIGHT_LINE_PATTERN)?.map((line) => line.trim()));
   return {
     copyright: [...copyrightLines].join("\n"),
-    text: unwrapParagraphs(content.replace(COPYRIGHT_LINE_PATTERN, "").replace(MIT_TITLE_PATTERN, "")),
+    text: unwrapParagraphs(content.replace(COPYRIGHT_LINE_PATTERN, "").replace(TITLE_PATTERN, "")),
   };
 }
 
