@@ -1,4 +1,4 @@
-import type { Settings } from "@/data/settings";
+import { type Settings, settingsSchema } from "@/data/settings";
 import { readDailyStat, writeDailyStat } from "@/storage/dailyStatRecords";
 import { PROGRESS_PREFIX, SETTINGS_RECORD } from "@/storage/records";
 import type { RecordStore } from "@/storage/recordStore";
@@ -10,7 +10,9 @@ export function createSettingsService(records: RecordStore, clock: Clock) {
   return {
     updateSettings: (changes: Partial<Settings>): Promise<void> =>
       records.transact(async (transaction) => {
-        transaction.write(SETTINGS_RECORD, { ...(await transaction.read(SETTINGS_RECORD)), ...changes });
+        // Validated now, because one invalid field would cost all settings at the next launch.
+        const settings = settingsSchema.parse({ ...(await transaction.read(SETTINGS_RECORD)), ...changes });
+        transaction.write(SETTINGS_RECORD, settings);
         if (changes.dailyGoal === undefined) return;
         // A new goal applies to today, but never to past days.
         const stat = await readDailyStat(transaction, toLocalDate(clock.getNow()));

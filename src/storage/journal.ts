@@ -5,7 +5,10 @@ import { parseJson } from "@/utils/json";
 
 import type { KeyValueStore } from "./keyValueStore";
 
-const JOURNAL_KEY = "journal";
+export const JOURNAL_KEY = "journal";
+
+/** Waiting batches are merged up to this many characters, which keeps the journal's value under 1 MB. */
+const MAX_MERGED_LENGTH = 500_000;
 
 /** The keys under `removedPrefix` are removed first. A null value removes its key. */
 const batchSchema = z.object({
@@ -13,16 +16,20 @@ const batchSchema = z.object({
   entries: z.array(z.tuple([z.string(), z.string().nullable()])),
 });
 type Batch = z.infer<typeof batchSchema>;
+type Entries = Batch["entries"];
+
+function getLength(entries: Entries): number {
+  return entries.reduce((length, [key, value]) => length + key.length + (value?.length ?? 0), 0);
+}
 
 /**
- * Makes writes of several keys atomic. A flush stores all staged changes under one key before it applies them, and the
- * next launch applies them again if the app was terminated in between. Reads see staged changes at once.
+ * Makes writes of several keys atomic. A flush stores each staged batch under one key before it applies it, and the
+ * next launch applies it again if the app was terminated in between. Reads see staged batches at once.
  */
 export function createJournal(store: KeyValueStore) {
   const serialize = pLimit(1);
-  const stagedEntries = new Map<string, string | null>();
-  // An object, so that a flush can tell its own removal from one that was staged while it ran.
-  let stagedRemoval: { prefix: string } | null = null;
+  /** Oldest first. The first batch may be partly applied, so it is never changed. */
+  const batches: Batch[] = [];
 
   async function applyBatch({ removedPrefix, entries }: Batch) {
     const prefixKeys =
@@ -33,48 +40,47 @@ export function createJournal(store: KeyValueStore) {
     if (writtenEntries.length > 0) await store.multiSet(writtenEntries);
   }
 
-  async function writeStagedChanges() {
-    const removal = stagedRemoval;
-    const batch = { removedPrefix: removal?.prefix ?? null, entries: [...stagedEntries] };
-    if (!removal && batch.entries.length === 0) return;
-    await store.setItem(JOURNAL_KEY, JSON.stringify(batch));
-    await applyBatch(batch);
-    await store.multiRemove([JOURNAL_KEY]);
-    if (stagedRemoval === removal) stagedRemoval = null;
-    for (const [key, value] of batch.entries) {
-      if (stagedEntries.get(key) === value) stagedEntries.delete(key);
+  async function writeBatches() {
+    for (let batch = batches[0]; batch; batch = batches[0]) {
+      await store.setItem(JOURNAL_KEY, JSON.stringify(batch));
+      await applyBatch(batch);
+      await store.multiRemove([JOURNAL_KEY]);
+      batches.shift();
     }
   }
 
   return {
     /** Stages the batch of an interrupted flush. `onInvalid` receives a journal that cannot be parsed. */
-    async recover(onInvalid: (key: string, text: string) => void): Promise<void> {
+    async recover(onInvalid: (text: string) => void): Promise<void> {
       const text = await store.getItem(JOURNAL_KEY);
       if (text === null) return;
       const batch = parseJson(text, batchSchema);
-      if (!batch) return onInvalid(JOURNAL_KEY, text);
-      stagedRemoval = batch.removedPrefix === null ? null : { prefix: batch.removedPrefix };
-      for (const [key, value] of batch.entries) stagedEntries.set(key, value);
+      if (batch) batches.push(batch);
+      else onInvalid(text);
     },
 
     async read(key: string): Promise<string | null> {
-      const stagedValue = stagedEntries.get(key);
-      if (stagedValue !== undefined) return stagedValue;
-      return stagedRemoval && key.startsWith(stagedRemoval.prefix) ? null : store.getItem(key);
+      for (const { removedPrefix, entries } of [...batches].reverse()) {
+        const entry = entries.find(([stagedKey]) => stagedKey === key);
+        if (entry) return entry[1];
+        if (removedPrefix !== null && key.startsWith(removedPrefix)) return null;
+      }
+      return store.getItem(key);
     },
 
-    stage(key: string, value: string | null): void {
-      stagedEntries.set(key, value);
+    /** All of `entries` will be stored, or none. */
+    stage(entries: Entries): void {
+      const lastBatch = batches.length > 1 ? batches[batches.length - 1] : undefined;
+      const mergedEntries = [...new Map([...(lastBatch?.entries ?? []), ...entries])];
+      if (lastBatch && getLength(mergedEntries) <= MAX_MERGED_LENGTH) lastBatch.entries = mergedEntries;
+      else batches.push({ removedPrefix: null, entries });
     },
 
     stageRemoval(prefix: string): void {
-      stagedRemoval = { prefix };
-      for (const key of stagedEntries.keys()) {
-        if (key.startsWith(prefix)) stagedEntries.delete(key);
-      }
+      batches.push({ removedPrefix: prefix, entries: [] });
     },
 
-    /** Rejects if a write fails; the changes then stay staged. */
-    flush: (): Promise<void> => serialize(writeStagedChanges),
+    /** Rejects if a write fails; the unwritten batches then stay staged. */
+    flush: (): Promise<void> => serialize(writeBatches),
   };
 }

@@ -1,14 +1,14 @@
-import pLimit from "p-limit";
 import type { z } from "zod/v3";
 import { createStore } from "zustand/vanilla";
 
 import { parseJson } from "@/utils/json";
 
-import { createJournal } from "./journal";
+import { createJobQueue } from "./jobQueue";
+import { createJournal, JOURNAL_KEY } from "./journal";
 import type { KeyValueStore } from "./keyValueStore";
 import { readSchemaVersion, SCHEMA_VERSION, SCHEMA_VERSION_KEY } from "./schemaVersion";
 
-const RETRY_DELAY_MS = 5000;
+export const RETRY_DELAY_MS = 5000;
 
 export type RecordDefinition<T> = { key: string; schema: z.ZodType<T, z.ZodTypeDef, unknown>; defaultValue: T };
 
@@ -28,25 +28,27 @@ export type StorageState = {
   hasInvalidValue: boolean;
 };
 
+class UnreadableRecordError extends Error {}
+
 export type RecordStore = ReturnType<typeof createRecordStore>;
 
 /** Validated, cached records over a journal. Callers never wait for a write, and failures are retried. */
 export function createRecordStore(keyValueStore: KeyValueStore, getNow: () => Date) {
   const journal = createJournal(keyValueStore);
-  const serialize = pLimit(1);
+  const jobQueue = createJobQueue((error) => error instanceof UnreadableRecordError);
   const cache = new Map<string, Promise<unknown>>();
-  const unreadableKeys = new Set<string>();
+  const unreadableRecords = new Map<string, RecordDefinition<unknown>>();
   const state = createStore<StorageState>(() => ({
     revision: 0,
     hasFailedWrite: false,
     hasFailedRead: false,
     hasInvalidValue: false,
   }));
-  let blockedTransactions: (() => Promise<void>)[] = [];
+  let pendingRemovalPrefix: string | null = null;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   function publishChange() {
-    state.setState(({ revision }) => ({ revision: revision + 1, hasFailedRead: unreadableKeys.size > 0 }));
+    state.setState(({ revision }) => ({ revision: revision + 1, hasFailedRead: unreadableRecords.size > 0 }));
   }
 
   function scheduleRetry() {
@@ -63,20 +65,23 @@ export function createRecordStore(keyValueStore: KeyValueStore, getNow: () => Da
     }
   }
 
-  async function retryFailures() {
-    clearTimeout(retryTimer);
-    retryTimer = undefined;
-    await serialize(async () => {
-      unreadableKeys.clear();
-      for (const runTransaction of blockedTransactions.splice(0)) await runTransaction();
-      publishChange();
-    });
+  /** Resolves when all earlier transactions have been written, or have failed to be. */
+  async function waitUntilWritten(): Promise<void> {
+    await jobQueue.runJobs();
     await flushJournal();
   }
 
+  async function retryFailures(): Promise<void> {
+    clearTimeout(retryTimer);
+    retryTimer = undefined;
+    await Promise.allSettled([...unreadableRecords.values()].map(readCached));
+    await waitUntilWritten();
+  }
+
   function moveToBackup(key: string, text: string) {
-    journal.stage(`${key}/backup/${getNow().toISOString()}`, text);
-    journal.stage(key, null);
+    const backupEntry: [string, string] = [`${key}/backup/${getNow().toISOString()}`, text];
+    // The flush replaces the journal; removing it within a batch would end that batch's protection early.
+    journal.stage(key === JOURNAL_KEY ? [backupEntry] : [backupEntry, [key, null]]);
     state.setState({ hasInvalidValue: true });
     void flushJournal();
   }
@@ -90,15 +95,20 @@ export function createRecordStore(keyValueStore: KeyValueStore, getNow: () => Da
   }
 
   async function readCached<T>(record: RecordDefinition<T>): Promise<T> {
-    if (!cache.has(record.key)) cache.set(record.key, loadRecord(record));
+    const { key } = record;
+    if (!cache.has(key)) cache.set(key, loadRecord(record));
     try {
-      return (await cache.get(record.key)) as T;
+      const value = (await cache.get(key)) as T;
+      if (unreadableRecords.delete(key)) publishChange();
+      return value;
     } catch (error) {
-      cache.delete(record.key);
-      unreadableKeys.add(record.key);
+      cache.delete(key);
+      // A record that is about to be removed must not hold back its own removal.
+      if (pendingRemovalPrefix !== null && key.startsWith(pendingRemovalPrefix)) return record.defaultValue;
+      unreadableRecords.set(key, record);
       state.setState({ hasFailedRead: true });
       scheduleRetry();
-      throw error;
+      throw new UnreadableRecordError(`Cannot read key ${key}: ${String(error)}`);
     }
   }
 
@@ -109,26 +119,24 @@ export function createRecordStore(keyValueStore: KeyValueStore, getNow: () => Da
         writes.has(record.key) ? (writes.get(record.key) as T) : readCached(record),
       write: (record, value) => void writes.set(record.key, value),
     });
-    for (const [key, value] of writes) {
-      cache.set(key, Promise.resolve(value));
-      journal.stage(key, JSON.stringify(value));
-    }
-    if (writes.size > 0) {
-      publishChange();
-      void flushJournal();
-    }
+    if (writes.size === 0) return result;
+    journal.stage([...writes].map(([key, value]) => [key, JSON.stringify(value)]));
+    for (const [key, value] of writes) cache.set(key, Promise.resolve(value));
+    publishChange();
+    void flushJournal();
     return result;
   }
 
   return {
     state,
     retryFailures,
+    waitUntilWritten,
 
     /** Rejects if the store cannot be read or belongs to a later release. */
     async open(): Promise<void> {
       const version = await readSchemaVersion(keyValueStore);
-      await journal.recover(moveToBackup);
-      if (version === null) journal.stage(SCHEMA_VERSION_KEY, String(SCHEMA_VERSION));
+      await journal.recover((text) => moveToBackup(JOURNAL_KEY, text));
+      if (version === null) journal.stage([[SCHEMA_VERSION_KEY, String(SCHEMA_VERSION)]]);
       void flushJournal();
     },
 
@@ -137,34 +145,22 @@ export function createRecordStore(keyValueStore: KeyValueStore, getNow: () => Da
 
     /**
      * Runs `body` after all earlier transactions and applies all of its writes or none. If a record is unreadable,
-     * `body` runs again later instead of overwriting it, and the result is pending until then.
+     * `body` runs again later instead of overwriting it; this and all later transactions are pending until then.
      */
-    transact<R>(body: (transaction: Transaction) => Promise<R>): Promise<R> {
-      return new Promise((resolve, reject) => {
-        const runTransaction = (): Promise<void> =>
-          commitTransaction(body).then(resolve, (error) => {
-            if (unreadableKeys.size > 0) blockedTransactions.push(runTransaction);
-            else reject(error);
-          });
-        void serialize(runTransaction);
-      });
-    },
+    transact: <R>(body: (transaction: Transaction) => Promise<R>): Promise<R> =>
+      jobQueue.enqueue(() => commitTransaction(body)),
 
     /** Removes every record under `prefix`, after all earlier transactions. */
     async removeRecords(prefix: string): Promise<void> {
-      await serialize(() => {
-        blockedTransactions = [];
-        unreadableKeys.clear();
-        cache.clear();
+      pendingRemovalPrefix = prefix;
+      await jobQueue.enqueue(async () => {
+        pendingRemovalPrefix = null;
         journal.stageRemoval(prefix);
+        unreadableRecords.clear();
+        cache.clear();
         publishChange();
       });
       await flushJournal();
-    },
-
-    /** Resolves when all earlier transactions have been written, or have failed to be. */
-    async waitUntilWritten(): Promise<void> {
-      await serialize(flushJournal);
     },
 
     dismissInvalidValue: () => state.setState({ hasInvalidValue: false }),
