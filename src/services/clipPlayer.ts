@@ -3,6 +3,9 @@ import { createStore } from "zustand/vanilla";
 import type { AudioEvent, AudioHandle, Dependencies } from "./dependencies";
 import { loadAudio, type LoadedAudio } from "./loadedAudio";
 
+/** Counts from the request to play: a preload can take any time, for example while the app is suspended. */
+export const LOAD_TIMEOUT_MS = 5000;
+
 /** How long after its expected end a play may go without a "finished" event. */
 export const COMPLETION_GRACE_MS = 1500;
 
@@ -22,13 +25,13 @@ export function createClipPlayer(dependencies: Pick<Dependencies, "audioPlayer" 
   let currentAudio: LoadedAudio | undefined;
   let preloadedAudio: LoadedAudio | undefined;
   let playback: Playback | undefined;
-  let completionTimer: ReturnType<typeof setTimeout> | undefined;
+  let timeoutTimer: ReturnType<typeof setTimeout> | undefined;
 
   function endPlayback(outcome: PlaybackOutcome) {
     if (!playback) return;
     const { started, resolve } = playback;
     playback = undefined;
-    clearTimeout(completionTimer);
+    clearTimeout(timeoutTimer);
     started?.handle.pause();
     if (outcome === "failed") {
       currentAudio?.release();
@@ -39,8 +42,8 @@ export function createClipPlayer(dependencies: Pick<Dependencies, "audioPlayer" 
   }
 
   function markPlaying(audioPath: string, timeoutMs: number) {
-    clearTimeout(completionTimer);
-    completionTimer = setTimeout(() => endPlayback("stopped"), timeoutMs);
+    clearTimeout(timeoutTimer);
+    timeoutTimer = setTimeout(() => endPlayback("stopped"), timeoutMs);
     state.setState({ playingPath: audioPath });
   }
 
@@ -68,6 +71,7 @@ export function createClipPlayer(dependencies: Pick<Dependencies, "audioPlayer" 
   }
 
   async function startPlayback(request: Playback, speed: number, onStart?: () => void) {
+    timeoutTimer = setTimeout(() => endPlayback("failed"), LOAD_TIMEOUT_MS);
     const loadResult = await request.audio.loadResult;
     if (playback !== request) return;
     if (!loadResult) return endPlayback("failed");
@@ -82,11 +86,22 @@ export function createClipPlayer(dependencies: Pick<Dependencies, "audioPlayer" 
     }
   }
 
+  function releaseAll(): void {
+    endPlayback("stopped");
+    currentAudio?.release();
+    preloadedAudio?.release();
+    currentAudio = preloadedAudio = undefined;
+  }
+
   // The system would otherwise resume the clip on return, mid-word and possibly at another speed.
   dependencies.deviceState.subscribe(({ isForeground }) => isForeground || endPlayback("stopped"));
 
   return {
     state,
+    releaseAll,
+
+    /** True from a request to play until the clip ends or is interrupted. */
+    isBusy: (): boolean => playback !== undefined && (!playback.started || state.getState().playingPath !== null),
 
     /** Stops any other clip and plays `audioPath` from its start. */
     play(audioPath: string, speed: number, onStart?: () => void): Promise<PlaybackOutcome> {
@@ -105,11 +120,8 @@ export function createClipPlayer(dependencies: Pick<Dependencies, "audioPlayer" 
 
     stop: (): void => endPlayback("stopped"),
 
-    releaseAll(): void {
-      endPlayback("stopped");
-      currentAudio?.release();
-      preloadedAudio?.release();
-      currentAudio = preloadedAudio = undefined;
+    releaseIfIdle(): void {
+      if (!playback) releaseAll();
     },
   };
 }

@@ -79,7 +79,7 @@ export function startExam(services: Services, options: ExamOptions, queue: ClipQ
 
     /** Does nothing during a play, so that a double tap costs one replay. */
     replay(): void {
-      if (clipPlayer.state.getState().playingPath === null) dispatch({ type: "replay" });
+      if (!clipPlayer.isBusy()) dispatch({ type: "replay" });
     },
 
     dispose(): void {

@@ -1,10 +1,8 @@
 import type { AudioEvent, AudioHandle, Dependencies } from "./dependencies";
 
-export const LOAD_TIMEOUT_MS = 5000;
-
 export type LoadedAudio = {
   audioPath: string;
-  /** Null if the file fails to load in time or is released first. */
+  /** Null if the file fails to load or is released first. */
   loadResult: Promise<{ handle: AudioHandle; durationMs: number } | null>;
   release(): void;
 };
@@ -18,8 +16,6 @@ export function loadAudio(
   let isReleased = false;
   let resolveLoad: (result: Awaited<LoadedAudio["loadResult"]>) => void;
   const loadResult: LoadedAudio["loadResult"] = new Promise((resolve) => (resolveLoad = resolve));
-  const timer = setTimeout(() => resolveLoad(null), LOAD_TIMEOUT_MS);
-  void loadResult.then(() => clearTimeout(timer));
 
   function handleEvent(event: AudioEvent) {
     if (event.type === "loaded" && handle) resolveLoad({ handle, durationMs: event.durationMs });

@@ -82,8 +82,16 @@ export function createPackInstaller(
   /** A directory that cannot be deleted now is deleted at the next launch. */
   const removeTemporaryFiles = (directory: string) => fileStore.remove(directory).catch(() => undefined);
 
+  /** Aborts a running transfer, or forgets a failed one. */
+  function cancelTransfer(category: Category): void {
+    controllers.get(category)?.abort();
+    controllers.delete(category);
+    transfers.setState({ [category]: undefined });
+  }
+
   return {
     transfers,
+    cancelTransfer,
 
     open: (): Promise<void> => removeTemporaryFiles(TEMPORARY_DIRECTORY),
 
@@ -105,11 +113,10 @@ export function createPackInstaller(
       return failure;
     },
 
-    /** Aborts a running transfer, or forgets a failed one. */
-    cancelTransfer(category: Category): void {
-      controllers.get(category)?.abort();
-      controllers.delete(category);
-      transfers.setState({ [category]: undefined });
+    /** Deletes the installed version, and cancels a running update that would bring the pack back. */
+    uninstallPack(category: Category): Promise<void> {
+      cancelTransfer(category);
+      return packLibrary.deletePack(category);
     },
   };
 }

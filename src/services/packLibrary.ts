@@ -1,3 +1,4 @@
+import pLimit from "p-limit";
 import { createStore } from "zustand/vanilla";
 
 import type { Clip } from "@/data/clipQueue";
@@ -21,13 +22,14 @@ export function createPackLibrary({ fileStore, clock, createId }: Dependencies) 
   const state = createStore<Partial<Record<Category, InstalledPack>>>(() => ({}));
   const clipsByDirectory = new Map<string, Promise<Clip[]>>();
   const obsoleteDirectories: string[] = [];
-  let leaseCount = 0;
+  const leases = new Set<symbol>();
+  const serializeChange = pLimit(1);
 
   const toClips = (items: ClipItem[], directory: string) =>
     items.map((item) => ({ item, audioPath: `${directory}/${item.audioKey}` }));
 
   async function deleteObsoleteDirectories() {
-    if (leaseCount > 0) return;
+    if (leases.size > 0) return;
     // A directory that cannot be deleted now is found again at the next launch.
     await Promise.allSettled(obsoleteDirectories.splice(0).map((directory) => fileStore.remove(directory)));
   }
@@ -42,7 +44,8 @@ export function createPackLibrary({ fileStore, clock, createId }: Dependencies) 
   async function activatePack(pack: InstalledPack) {
     const previous = state.getState()[pack.category];
     state.setState({ [pack.category]: pack });
-    if (previous) await uninstallDirectory(previous.directory);
+    // A previous version that cannot be removed now loses against this one again at the next launch.
+    if (previous) await uninstallDirectory(previous.directory).catch(() => undefined);
   }
 
   async function readInstalledPack(directory: string): Promise<InstalledPack[]> {
@@ -61,38 +64,37 @@ export function createPackLibrary({ fileStore, clock, createId }: Dependencies) 
     state,
 
     async open(): Promise<void> {
-      await fileStore.createDirectory(PACKS_DIRECTORY);
       const names = await fileStore.listDirectory(PACKS_DIRECTORY);
       const packs = (await Promise.all(names.map((name) => readInstalledPack(`${PACKS_DIRECTORY}/${name}`)))).flat();
       packs.sort((left, right) => left.version - right.version || left.updatedAt.localeCompare(right.updatedAt));
-      state.setState({}, true);
       for (const pack of packs) await activatePack(pack);
       await deleteObsoleteDirectories();
     },
 
     /** Moves a verified pack out of `sourceDirectory` and replaces the installed version. */
-    async addPack(
-      { category, version, itemCount, sizeBytes }: PackIndexEntry,
-      sourceDirectory: string,
-      items: ClipItem[],
-    ): Promise<void> {
-      const record = { category, version, itemCount, sizeBytes, updatedAt: clock.getNow().toISOString() };
-      // The id lets a damaged pack be replaced by the same version.
-      const directory = `${PACKS_DIRECTORY}/${category}-v${version}-${createId()}`;
-      await fileStore.writeText(`${sourceDirectory}/${RECORD_FILE_NAME}`, JSON.stringify(record));
-      await fileStore.moveDirectory(sourceDirectory, directory);
-      clipsByDirectory.set(directory, Promise.resolve(toClips(items, directory)));
-      await activatePack({ ...record, directory });
-      await deleteObsoleteDirectories();
-    },
+    addPack: (entry: PackIndexEntry, sourceDirectory: string, items: ClipItem[]): Promise<void> =>
+      serializeChange(async () => {
+        const { category, version, itemCount, sizeBytes } = entry;
+        const record = { category, version, itemCount, sizeBytes, updatedAt: clock.getNow().toISOString() };
+        // The id lets a damaged pack be replaced by the same version.
+        const directory = `${PACKS_DIRECTORY}/${category}-v${version}-${createId()}`;
+        await fileStore.writeText(`${sourceDirectory}/${RECORD_FILE_NAME}`, JSON.stringify(record));
+        await fileStore.createDirectory(PACKS_DIRECTORY);
+        await fileStore.moveDirectory(sourceDirectory, directory);
+        clipsByDirectory.set(directory, Promise.resolve(toClips(items, directory)));
+        await activatePack({ ...record, directory });
+        await deleteObsoleteDirectories();
+      }),
 
-    async deletePack(category: Category): Promise<void> {
-      const pack = state.getState()[category];
-      if (!pack) return;
-      await uninstallDirectory(pack.directory);
-      state.setState({ [category]: undefined });
-      await deleteObsoleteDirectories();
-    },
+    /** Rejects, and keeps the pack, if its record cannot be removed. Does not stop an update: see packInstaller. */
+    deletePack: (category: Category): Promise<void> =>
+      serializeChange(async () => {
+        const pack = state.getState()[category];
+        if (!pack) return;
+        await uninstallDirectory(pack.directory);
+        state.setState({ [category]: undefined });
+        await deleteObsoleteDirectories();
+      }),
 
     /** Returns no clips if the pack is not installed or its manifest is damaged. */
     async loadClips(category: Category): Promise<Clip[]> {
@@ -111,9 +113,10 @@ export function createPackLibrary({ fileStore, clock, createId }: Dependencies) 
 
     /** Keeps the audio files of replaced and deleted packs until the returned function is called. */
     acquireLease(): () => void {
-      leaseCount += 1;
+      const lease = Symbol();
+      leases.add(lease);
       return () => {
-        leaseCount -= 1;
+        leases.delete(lease);
         void deleteObsoleteDirectories();
       };
     },

@@ -41,6 +41,7 @@ export function createHttpPackSource({ hostUrl, fetch, fileStore }: HttpPackSour
       const url = new URL(entry.url, indexUrl);
       if (url.origin !== indexUrl.origin)
         throw new PackError("foreignUrl", `url ${entry.url} is not on ${indexUrl.origin}`);
+      if (signal.aborted) throw new Error(`Download of ${url.href} was aborted before its start`);
 
       const controller = new AbortController();
       let abortError: PackError | undefined;
@@ -55,9 +56,13 @@ export function createHttpPackSource({ hostUrl, fetch, fileStore }: HttpPackSour
         );
       let stallTimer = startStallTimer();
       signal.addEventListener("abort", () => abortDownload());
-      if (signal.aborted) abortDownload();
 
+      let receivedBytes = 0;
+      let isSettled = false;
       const reportProgress = (downloadedBytes: number) => {
+        // Native progress events can repeat a count, and can arrive after the result.
+        if (isSettled || downloadedBytes <= receivedBytes) return;
+        receivedBytes = downloadedBytes;
         clearTimeout(stallTimer);
         stallTimer = startStallTimer();
         if (downloadedBytes <= entry.sizeBytes) onProgress(downloadedBytes);
@@ -69,6 +74,7 @@ export function createHttpPackSource({ hostUrl, fetch, fileStore }: HttpPackSour
       } catch (error) {
         throw abortError ?? error;
       } finally {
+        isSettled = true;
         clearTimeout(stallTimer);
       }
     },

@@ -54,9 +54,10 @@ export function createQuestionAudio(
   }
 
   function stop() {
+    // Without a question, a playing clip belongs to another screen.
+    if (question) clipPlayer.stop();
     question = undefined;
     clearTimeout(promptTimer);
-    clipPlayer.stop();
   }
 
   const unsubscribe = deviceState.subscribe((device, previous) => {
@@ -67,7 +68,7 @@ export function createQuestionAudio(
     stop,
 
     present(clip: Clip, nextClip: Clip | undefined): void {
-      stop();
+      clipPlayer.stop();
       question = { clip, nextClip, isAutoplayPending: true, playCount: 0, firstPlayEndMs: null };
       clipPlayer.preload(clip.audioPath);
       scheduleAutoplay();
@@ -89,7 +90,8 @@ export function createQuestionAudio(
     dispose(): void {
       stop();
       unsubscribe();
-      clipPlayer.releaseAll();
+      // The following run can start before the screen of this one unmounts.
+      clipPlayer.releaseIfIdle();
     },
   };
 }
