@@ -10,9 +10,10 @@ const CHUNK_COUNT = 10;
 /**
  * - slow: waits SLOW_CHUNK_DELAY_MS before each tenth of an archive.
  * - drop, stall: sends half of an archive, then closes the connection or sends nothing more.
+ * - noResponse: leaves every request pending until it is aborted.
  * - error500, offline: fails every request.
  */
-export type ServerMode = "normal" | "slow" | "drop" | "stall" | "error500" | "offline";
+export type ServerMode = "normal" | "slow" | "drop" | "stall" | "noResponse" | "error500" | "offline";
 
 function createTinyPack(category: "times" | "money", transcriptsByAnswer: Record<string, string>): ClipItem[] {
   return Object.entries(transcriptsByAnswer).map(([answer, transcript], index) => ({
@@ -101,6 +102,11 @@ export function createFakePackServer(packs: ClipItem[][] = Object.values(TINY_PA
     async fetch(url: string, { signal }: RequestInit): Promise<Response> {
       server.requestedUrls.push(url);
       if (server.mode === "offline" || signal?.aborted) throw new TypeError("Network request failed");
+      if (server.mode === "noResponse") {
+        return new Promise((_, reject) =>
+          signal?.addEventListener("abort", () => reject(new Error("Request aborted"))),
+        );
+      }
       if (server.mode === "error500") return new Response("Internal Server Error", { status: 500 });
       const content = server.files.get(new URL(url).pathname);
       if (!content) return new Response("Not Found", { status: 404 });

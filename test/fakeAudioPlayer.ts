@@ -8,12 +8,17 @@ export type FakeAudioPlayer = ReturnType<typeof createFakeAudioPlayer>;
 export function createFakeAudioPlayer() {
   const player = {
     plays: [] as { uri: string; speed: number }[],
-    /** The `onEvent` of each handle that is playing, so that a test can send an interruption. */
+    /** The `onEvent` of each handle that is playing. */
     playingListeners: new Set<(event: AudioEvent) => void>(),
     maxConcurrentPlayCount: 0,
     openHandleCount: 0,
     getLoadResult: (_uri: string): "loaded" | "error" | "noEvent" => "loaded",
     reportsCompletion: true,
+
+    /** Sends `event`, such as an interruption, from the clip that is playing. */
+    emitEvent(event: AudioEvent): void {
+      for (const onEvent of [...player.playingListeners]) onEvent(event);
+    },
 
     load(uri: string, onEvent: (event: AudioEvent) => void): AudioHandle {
       let timer: ReturnType<typeof setTimeout> | undefined;

@@ -10,7 +10,9 @@ export function createFakeKeyValueStore(initialEntries: Iterable<[string, string
   function writeKey(key: string, value: string | null) {
     if (store.remainingWriteCount <= 0) throw new Error(`Cannot write key ${key}`);
     store.remainingWriteCount -= 1;
-    store.writtenByteCount += Buffer.byteLength(value ?? "");
+    const byteCount = Buffer.byteLength(value ?? "");
+    store.writtenByteCount += byteCount;
+    store.maxValueBytes = Math.max(store.maxValueBytes, byteCount);
     if (value === null) store.entries.delete(key);
     else store.entries.set(key, value);
   }
@@ -20,6 +22,8 @@ export function createFakeKeyValueStore(initialEntries: Iterable<[string, string
     /** Each write of one key lowers it; at 0, writes fail. */
     remainingWriteCount: Infinity,
     writtenByteCount: 0,
+    /** The largest value ever written, including those removed since. */
+    maxValueBytes: 0,
     unreadableKeys: new Set<string>(),
 
     async getItem(key: string) {
