@@ -1,0 +1,112 @@
+import { Fragment } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/common/AppText";
+import { Button } from "@/components/common/Button";
+import { Divider } from "@/components/common/Card";
+import { FigureRow } from "@/components/common/FigureRow";
+import { Icon } from "@/components/common/Icon";
+import { ScoreHero } from "@/components/feedback/ScoreHero";
+import { useOpenPractice } from "@/components/navigation/routes";
+import { PlayerScreen, PlayerSheet } from "@/components/question/PlayerScreen";
+import { getAccuracy } from "@/data/statistics";
+import { useDoubleTapGuard } from "@/hooks/useDoubleTapGuard";
+import { useLayout } from "@/hooks/useLayout";
+import { useInstalledCategories } from "@/hooks/usePacks";
+import { useOpenMistakes, useProgress } from "@/hooks/useProgress";
+import type { DrillRunState } from "@/services/drillRun";
+import { ON_PLAYER_COLORS, type Palette } from "@/theme/colors";
+import { SCREEN_MARGIN } from "@/theme/metrics";
+import { useColors } from "@/theme/useColors";
+import { formatDuration } from "@/utils/formatting";
+
+import { MissedItemRow } from "./MissedItemRow";
+
+type Props = { title: string; palette: Palette; state: DrillRunState; isReview: boolean; onRestart: () => void };
+
+function getVerdict(score: number): string {
+  if (score === 100) return "Perfekt!";
+  if (score >= 70) return "Gut gemacht!";
+  return score >= 40 ? "Weiter so!" : "Dranbleiben!";
+}
+
+export function SessionSummary({
+  title,
+  palette,
+  state: { answers, outcomes, durationMs },
+  isReview,
+  onRestart,
+}: Props) {
+  const colors = useColors();
+  const { isCompact } = useLayout();
+  const streak = useProgress()?.currentStreak;
+  const installedCategories = useInstalledCategories();
+  const canReviewAgain = useOpenMistakes()?.some(({ category }) => installedCategories.includes(category));
+  const handleRestart = useDoubleTapGuard(onRestart);
+  const handleHome = useDoubleTapGuard(useOpenPractice());
+
+  const missedAnswers = answers.filter(({ correct }) => !correct);
+  const correctCount = answers.length - missedAnswers.length;
+  const score = getAccuracy({ answered: answers.length, correct: correctCount }) ?? 0;
+  const countOutcomes = (field: "isNewMistake" | "isMistakeCleared") =>
+    String(Object.values(outcomes).filter((outcome) => outcome[field]).length);
+  const figures = [
+    { label: "Score", value: `${score}%` },
+    { label: "Time", value: formatDuration(durationMs) },
+    isReview
+      ? { label: "Learned", value: countOutcomes("isMistakeCleared") }
+      : { label: "New mistakes", value: countOutcomes("isNewMistake") },
+  ];
+
+  return (
+    <PlayerScreen palette={palette}>
+      <ScoreHero
+        value={String(correctCount)}
+        caption={`of ${answers.length}`}
+        fraction={score / 100}
+        verdict={getVerdict(score)}
+      >
+        <AppText color={ON_PLAYER_COLORS.text} maxFontSizeMultiplier={1.2}>
+          {title} ·{" "}
+        </AppText>
+        <Icon name="flame" size={14} color={ON_PLAYER_COLORS.highlight} />
+        <AppText color={ON_PLAYER_COLORS.text} maxFontSizeMultiplier={1.2}>
+          {" "}
+          {streak}-day streak
+        </AppText>
+      </ScoreHero>
+      <PlayerSheet>
+        <ScrollView tabIndex={0} style={styles.scroll} contentContainerStyle={styles.scrollContent}>
+          <View style={styles.figures}>
+            <FigureRow figures={figures} backgroundColor={colors.control} />
+          </View>
+          {missedAnswers.map((answer, index) => (
+            <Fragment key={answer.item.id}>
+              {index > 0 && <Divider />}
+              <MissedItemRow answer={answer} />
+            </Fragment>
+          ))}
+        </ScrollView>
+        <View style={[styles.actions, isCompact && styles.compactActions]}>
+          {(!isReview || canReviewAgain) && (
+            <View style={isCompact && styles.compactAction}>
+              <Button label="Again" tone={palette} onPress={handleRestart} />
+            </View>
+          )}
+          <View style={isCompact && styles.compactAction}>
+            <Button label="Home" onPress={handleHome} />
+          </View>
+        </View>
+      </PlayerSheet>
+    </PlayerScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroll: { flexGrow: 0, marginHorizontal: -SCREEN_MARGIN },
+  scrollContent: { paddingHorizontal: SCREEN_MARGIN },
+  figures: { paddingTop: SCREEN_MARGIN, paddingBottom: 6 },
+  actions: { gap: 10, paddingTop: 10 },
+  compactActions: { flexDirection: "row-reverse" },
+  compactAction: { flex: 1 },
+});

@@ -1,0 +1,99 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { AppText } from "@/components/common/AppText";
+import { FocusedStatusBar } from "@/components/common/FocusedStatusBar";
+import { IconButton } from "@/components/common/IconButton";
+import { ProgressBar } from "@/components/common/ProgressBar";
+import { StorageNotice } from "@/components/common/StorageNotice";
+import { ToastHost } from "@/components/common/ToastHost";
+import { useAppNavigation } from "@/components/navigation/routes";
+import { useLayout } from "@/hooks/useLayout";
+import { ON_PLAYER_COLORS, type Palette } from "@/theme/colors";
+import { CENTERED_COLUMN, MIN_TOUCH_SIZE, SCREEN_MARGIN, SHEET_RADIUS } from "@/theme/metrics";
+import { TABULAR_FIGURES } from "@/theme/typography";
+import { useColors } from "@/theme/useColors";
+
+type Props = { palette: Palette; title?: string; position?: { number: number; count: number }; children?: ReactNode };
+
+const { text, track } = ON_PLAYER_COLORS;
+
+/** The full-bleed frame of drills, exams and summaries. */
+export function PlayerScreen({ palette, title, position, children }: Props) {
+  const navigation = useAppNavigation();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[styles.screen, { backgroundColor: palette.player, paddingTop: top }]}>
+      <FocusedStatusBar barStyle="light" />
+      {title !== undefined && (
+        <View style={styles.header}>
+          <View style={styles.side}>
+            <IconButton icon="close" label="Close" size={22} color={text} onPress={() => navigation.goBack()} />
+          </View>
+          <AppText
+            variant="heading"
+            role="heading"
+            color={text}
+            isCentered
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.15}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+          <AppText variant="strong" color={text} maxFontSizeMultiplier={1.15} style={[styles.side, styles.position]}>
+            {position && `${position.number} / ${position.count}`}
+          </AppText>
+        </View>
+      )}
+      {position && (
+        <View style={styles.progress}>
+          <ProgressBar
+            label={`Question ${position.number} of ${position.count}`}
+            fraction={position.number / position.count}
+            color={text}
+            trackColor={track}
+          />
+        </View>
+      )}
+      <StorageNotice />
+      {children}
+      <ToastHost position={{ top: top + MIN_TOUCH_SIZE + 14 }} />
+    </View>
+  );
+}
+
+/** The card at the bottom of a PlayerScreen. With `contentHeight` it keeps its size whatever it shows. */
+export function PlayerSheet({ contentHeight, children }: { contentHeight?: number; children: ReactNode }) {
+  const { isCompact } = useLayout();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View
+      style={[
+        styles.sheet,
+        contentHeight === undefined && styles.shrinkable,
+        { backgroundColor: useColors().card, paddingBottom: Math.max(bottom, isCompact ? 10 : SCREEN_MARGIN) },
+      ]}
+    >
+      <View style={[styles.sheetContent, { height: contentHeight }]}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  header: { ...CENTERED_COLUMN, flexDirection: "row", alignItems: "center", paddingLeft: 8, paddingRight: 8 },
+  side: { width: 76 },
+  title: { flex: 1 },
+  position: { ...TABULAR_FIGURES, textAlign: "right", paddingRight: SCREEN_MARGIN - 8 },
+  progress: { ...CENTERED_COLUMN, paddingHorizontal: SCREEN_MARGIN },
+  sheet: {
+    ...CENTERED_COLUMN,
+    borderTopLeftRadius: SHEET_RADIUS,
+    borderTopRightRadius: SHEET_RADIUS,
+    overflow: "hidden",
+  },
+  shrinkable: { flexShrink: 1 },
+  sheetContent: { flexShrink: 1, paddingHorizontal: SCREEN_MARGIN },
+});

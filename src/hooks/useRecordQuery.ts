@@ -1,0 +1,20 @@
+import { useIsFocused } from "@react-navigation/native";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+
+import type { RecordReader } from "@/storage/recordStore";
+
+import { useServices } from "./useServices";
+
+export const RECORDS_QUERY_KEY = "records";
+
+/** Returns undefined until the first read. A covered screen does not follow writes, so that it cannot slow a drill. */
+export function useRecordQuery<T>(key: (string | number)[], read: (reader: RecordReader) => Promise<T>): T | undefined {
+  const { records } = useServices();
+  return useQuery({
+    queryKey: [RECORDS_QUERY_KEY, ...key],
+    queryFn: () => read(records),
+    staleTime: Infinity,
+    placeholderData: keepPreviousData,
+    subscribed: useIsFocused(),
+  }).data;
+}
