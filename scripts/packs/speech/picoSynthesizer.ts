@@ -1,0 +1,40 @@
+import { readFile } from "node:fs/promises";
+
+import { decodeAudio } from "../audio/codec";
+import { runProgram } from "../runProgram";
+import { withTemporaryFile } from "../withTemporaryFile";
+import { isNumberWord } from "./numberPhonemes";
+import { findPronunciation } from "./pronunciations";
+import type { SpeechSynthesizer } from "./speechSynthesizer";
+import { createSpeechText } from "./speechText";
+
+/** Pico is dull above 2.5 kHz, where -zig differs from -zehn. The negative gain is headroom for the shelf. */
+const EQUALIZER = "gain -9 treble 10 2500 0.5".split(" ");
+
+/** Raises Pico's weak fricatives by up to 10 dB: the end of "sechzig" would be lost on a phone speaker. */
+const COMPRESSOR = "compand 0.003,0.02 6:-80,-80,-65,-62,-52,-42,-30,-28,0,-4 0 -90 0.005".split(" ");
+
+/** The parts of number compounds that have an entry in the pronunciation table. */
+const CORRECTED_PART_PATTERN = /(vierzig(?!ste)|vierzehn(?!te)|neunhundert)/i;
+
+/** SVOX Pico, de-DE. */
+export const picoSynthesizer: SpeechSynthesizer = {
+  // pico2wave can write only to a path that ends in .wav.
+  synthesize: (text) =>
+    withTemporaryFile("speech.wav", async (wavPath) => {
+      await runProgram("pico2wave", ["--lang=de-DE", `--wave=${wavPath}`, "--", createPicoMarkup(text)]);
+      return decodeAudio("wav", await readFile(wavPath), [...EQUALIZER, ...COMPRESSOR]);
+    }),
+};
+
+export function createPicoMarkup(text: string): string {
+  return createSpeechText(text, (word) => {
+    const parts = isNumberWord(word) ? word.split(CORRECTED_PART_PATTERN).filter(Boolean) : [word];
+    return parts.map(applyPronunciation).join(" ");
+  });
+}
+
+function applyPronunciation(word: string): string {
+  const phonemes = findPronunciation(word, "pico");
+  return phonemes ? `<phoneme ph='${phonemes}'/>` : word;
+}
