@@ -14,13 +14,15 @@ import { createHttpPackSource } from "@/services/packSource";
 const hostUrl = process.env.EXPO_PUBLIC_PACK_HOST_URL;
 if (!hostUrl) throw new Error("EXPO_PUBLIC_PACK_HOST_URL was not set at build time. See docs/release.md.");
 
+const deviceState = observeDeviceState();
+
 registerApp({
   keyValueStore: AsyncStorage,
   fileStore: expoFileStore,
-  packSource: createHttpPackSource({ hostUrl, fetch, fileStore: expoFileStore }),
+  packSource: createHttpPackSource({ hostUrl, fetch, fileStore: expoFileStore, deviceState }),
   audioPlayer: createExpoAudioPlayer(),
   haptics: expoHaptics,
-  deviceState: observeDeviceState(),
+  deviceState,
   clock: systemClock,
   random: Math.random,
   createId: () => createUuid(),

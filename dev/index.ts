@@ -20,15 +20,16 @@ const query = new URLSearchParams(location.search);
 const fetchUncached = (url: string, init: RequestInit) => fetch(url, { ...init, headers: {}, cache: "no-store" });
 
 const fileStore = createVirtualFileStore(createBrowserFileBackend(), fetchUncached);
-const hostUrl = process.env.EXPO_PUBLIC_PACK_HOST_URL ?? location.origin;
+const deviceState = observeBrowserDeviceState(query);
+const hostUrl = process.env.EXPO_PUBLIC_PACK_HOST_URL || location.origin;
 
 const dependencies: Dependencies = {
   keyValueStore: createBrowserKeyValueStore(),
   fileStore,
-  packSource: createHttpPackSource({ hostUrl, fetch: fetchUncached, fileStore }),
+  packSource: createHttpPackSource({ hostUrl, fetch: fetchUncached, fileStore, deviceState }),
   audioPlayer: createExpoAudioPlayer(),
   haptics: { play: () => navigator.vibrate?.(10) },
-  deviceState: observeBrowserDeviceState(query),
+  deviceState,
   clock: systemClock,
   random: Math.random,
   createId: () => crypto.randomUUID(),

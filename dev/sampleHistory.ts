@@ -21,7 +21,7 @@ const IDLE_DAYS_AGO = [12, 13, 24];
 const EXAM_INTERVAL_DAYS = 5;
 
 /** Returns a typical mishearing of `item` where one exists. */
-function createWrongAnswer(item: ClipItem): string {
+export function createWrongAnswer(item: ClipItem): string {
   const candidates = [
     ...(item.distractors ?? []),
     item.answer.replace(/^\d+(?=:30)/, (hour) => String(Number(hour) + 1)),

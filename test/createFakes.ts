@@ -20,20 +20,21 @@ export function createFakes(packs?: ClipItem[][]) {
   const server = createFakePackServer(packs);
   const fileBackend = createFakeFileBackend();
   const fileStore = createVirtualFileStore(fileBackend, server.fetch);
+  const deviceState = createStore<DeviceState>(() => ({
+    isForeground: true,
+    isScreenReaderOn: false,
+    isMuted: false,
+    fontScale: 1,
+  }));
   const hapticEffects: HapticEffect[] = [];
 
   const dependencies = {
     keyValueStore: createFakeKeyValueStore(),
     fileStore,
-    packSource: createHttpPackSource({ hostUrl: FAKE_HOST_URL, fetch: server.fetch, fileStore }),
+    packSource: createHttpPackSource({ hostUrl: FAKE_HOST_URL, fetch: server.fetch, fileStore, deviceState }),
     audioPlayer: createFakeAudioPlayer(),
     haptics: { play: (effect) => void hapticEffects.push(effect) },
-    deviceState: createStore<DeviceState>(() => ({
-      isForeground: true,
-      isScreenReaderOn: false,
-      isMuted: false,
-      fontScale: 1,
-    })),
+    deviceState,
     clock: { getNow: () => new Date(), getMonotonicMs: () => performance.now() },
     random: seedrandom("test"),
     createId: randomUUID,

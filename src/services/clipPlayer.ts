@@ -93,7 +93,7 @@ export function createClipPlayer(dependencies: Pick<Dependencies, "audioPlayer" 
     currentAudio = preloadedAudio = undefined;
   }
 
-  // The system would otherwise resume the clip on return, mid-word and possibly at another speed.
+  // A clip must not continue mid-word on return.
   dependencies.deviceState.subscribe(({ isForeground }) => isForeground || endPlayback("stopped"));
 
   return {

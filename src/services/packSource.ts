@@ -1,6 +1,6 @@
 import { type PackIndexEntry, packIndexSchema } from "@/data/packSchemas";
 
-import type { DownloadOptions, FileStore } from "./dependencies";
+import type { Dependencies, DownloadOptions, FileStore } from "./dependencies";
 import { PackError } from "./packError";
 
 export const INDEX_TIMEOUT_MS = 10_000;
@@ -15,9 +15,10 @@ type HttpPackSourceOptions = {
   hostUrl: string;
   fetch: (url: string, init: RequestInit) => Promise<Response>;
   fileStore: Pick<FileStore, "downloadFile">;
+  deviceState: Dependencies["deviceState"];
 };
 
-export function createHttpPackSource({ hostUrl, fetch, fileStore }: HttpPackSourceOptions): PackSource {
+export function createHttpPackSource({ hostUrl, fetch, fileStore, deviceState }: HttpPackSourceOptions): PackSource {
   const indexUrl = new URL("/packs/index.json", hostUrl);
 
   return {
@@ -49,12 +50,20 @@ export function createHttpPackSource({ hostUrl, fetch, fileStore }: HttpPackSour
         abortError ??= error;
         controller.abort();
       };
-      const startStallTimer = () =>
-        setTimeout(
+      let stallTimer: ReturnType<typeof setTimeout> | undefined;
+      const restartStallTimer = () => {
+        clearTimeout(stallTimer);
+        // A suspended app receives no progress, although its download may continue.
+        if (!deviceState.getState().isForeground) return;
+        stallTimer = setTimeout(
           () => abortDownload(new PackError("timeout", `No progress for ${STALL_TIMEOUT_MS} ms`)),
           STALL_TIMEOUT_MS,
         );
-      let stallTimer = startStallTimer();
+      };
+      restartStallTimer();
+      const unsubscribe = deviceState.subscribe(({ isForeground }, previous) => {
+        if (isForeground !== previous.isForeground) restartStallTimer();
+      });
       signal.addEventListener("abort", () => abortDownload());
 
       let receivedBytes = 0;
@@ -63,8 +72,7 @@ export function createHttpPackSource({ hostUrl, fetch, fileStore }: HttpPackSour
         // Native progress events can repeat a count, and can arrive after the result.
         if (isSettled || downloadedBytes <= receivedBytes) return;
         receivedBytes = downloadedBytes;
-        clearTimeout(stallTimer);
-        stallTimer = startStallTimer();
+        restartStallTimer();
         if (downloadedBytes <= entry.sizeBytes) onProgress(downloadedBytes);
         else abortDownload(new PackError("damaged", `Archive is larger than sizeBytes ${entry.sizeBytes}`));
       };
@@ -75,6 +83,7 @@ export function createHttpPackSource({ hostUrl, fetch, fileStore }: HttpPackSour
         throw abortError ?? error;
       } finally {
         isSettled = true;
+        unsubscribe();
         clearTimeout(stallTimer);
       }
     },

@@ -16,14 +16,14 @@ const SECTIONS = [
   {
     title: "Privacy",
     paragraphs: [
-      "Halbacht has no account, no ads and no tracking. Your answers, mistakes and settings are stored only on this device.",
+      "Halbacht has no account, no ads and no tracking. Your answers, mistakes and settings are stored only on this device. They aren’t part of a cloud backup, so uninstalling deletes them.",
       "The app goes online only to list and download clip packs. Those requests carry no identifier and nothing about your practice.",
     ],
   },
   {
     title: "Voices",
     paragraphs: [
-      "Both voices are synthetic. The female voice is SVOX Pico (Apache 2.0). The male voice is eSpeak NG with the MBROLA voice de6, from the University of Stuttgart and Saarland University; it may not be sold or included in a sold product without permission.",
+      "Both voices are synthetic. The female voice is SVOX Pico (Apache 2.0). The male voice is eSpeak NG with the MBROLA voice de6 (Institute of Phonetics, Saarland University, and Faculté Polytechnique de Mons); it may not be sold or included in a sold product without permission.",
       "The conversations were written by an AI model and haven’t been checked by a native speaker. Halbacht isn’t connected to any exam board.",
     ],
   },

@@ -137,7 +137,6 @@ export function CategoryTile({ category, width, accuracy, difficulty }: Props) {
 
 const styles = StyleSheet.create({
   tile: {
-    justifyContent: "center",
     minHeight: 176,
     paddingTop: 16,
     paddingBottom: 10,

@@ -124,6 +124,19 @@ test("a stall is tolerated for less than 30 s", async () => {
   expect(getTransfer()).toMatchObject({ status: "downloading", sizeBytes: ARCHIVE.length });
 });
 
+test("time in the background does not count as a stall", async () => {
+  app.fakes.server.mode = "stall";
+  void app.packInstaller.installPack("numbers");
+  await advanceTime();
+
+  app.fakes.deviceState.setState({ isForeground: false });
+  await advanceTime(2 * STALL_TIMEOUT_MS);
+  app.fakes.deviceState.setState({ isForeground: true });
+  await advanceTime(STALL_TIMEOUT_MS - 1);
+
+  expect(getTransfer()).toMatchObject({ status: "downloading" });
+});
+
 test("a slow download may take longer than 30 s", async () => {
   app.fakes.server.mode = "slow";
 
