@@ -8,6 +8,9 @@ import { findPronunciation } from "./pronunciations";
 import type { SpeechSynthesizer } from "./speechSynthesizer";
 import { createSpeechText } from "./speechText";
 
+/** Matches the pace of the male voice. */
+const SPEED_PERCENT = 105;
+
 /** Pico is dull above 2.5 kHz, where -zig differs from -zehn. The negative gain is headroom for the shelf. */
 const EQUALIZER = "gain -9 treble 10 2500 0.5".split(" ");
 
@@ -28,10 +31,11 @@ export const picoSynthesizer: SpeechSynthesizer = {
 };
 
 export function createPicoMarkup(text: string): string {
-  return createSpeechText(text, (word) => {
+  const speechText = createSpeechText(text, (word) => {
     const parts = isNumberWord(word) ? word.split(CORRECTED_PART_PATTERN).filter(Boolean) : [word];
     return parts.map(applyPronunciation).join(" ");
   });
+  return `<speed level='${SPEED_PERCENT}'>${speechText}</speed>`;
 }
 
 function applyPronunciation(word: string): string {

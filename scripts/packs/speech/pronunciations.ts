@@ -8,7 +8,7 @@ const PRONUNCIATIONS = new Map<string, { espeak?: string; pico?: string }>(
     August: { espeak: "_|aUg'Ust" },
     dreiviertel: { espeak: "dr,aIf'Irt@l" },
     Februar: { espeak: "f'e:bru:,A:r" },
-    // Pico drags the word out over four syllables, which rushes the digit before it.
+    // Pico draws out the second syllable, which rushes the digit before it.
     Millionen: { pico: 'mI."ljo:.n@n' },
     nachmittags: { espeak: "n'A:xmIt,A:ks" },
     // Pico swallows the vowel of "neun" here, which sounds like "einhundert".
