@@ -1,8 +1,5 @@
 import type { ErrorCause } from "./errorTypes";
 
-// The rule that recognizes an error also words its explanation, so the two cannot disagree.
-export { diagnoseError as explainError } from "./errorClassification";
-
 export const ERROR_CAUSE_LABELS: Record<ErrorCause, { title: string; example: string }> = {
   digitInversion: { title: "Swapped digits", example: "47 heard as 74" },
   teenTenConfusion: { title: "“-zehn” or “-zig”", example: "16 heard as 60" },

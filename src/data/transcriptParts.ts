@@ -25,6 +25,18 @@ export function splitTranscriptLine(line: string): TranscriptPart[][] {
   });
 }
 
+/** Groups the parts of one word so that a line never breaks within "sieben·und·vierzig". */
+export function groupUnbreakableParts(parts: TranscriptPart[]): TranscriptPart[][] {
+  const groups: TranscriptPart[][] = [];
+  parts.forEach((part, index) => {
+    const isJoined = part.text === "und" || parts[index - 1]?.text === "und";
+    const previousGroup = groups.at(-1);
+    if (isJoined && previousGroup) previousGroup.push(part);
+    else groups.push([part]);
+  });
+  return groups;
+}
+
 function getWordValue(word: TranscriptWord, next: TranscriptWord | undefined): string | null {
   // Without a value under "halb", the 8 under "acht" would suggest the wrong hour.
   const fractionMinutes = getHourFractionMinutes(word);

@@ -12,6 +12,7 @@ export function useLayout() {
     contentWidth: Math.min(width, MAX_CONTENT_WIDTH) - 2 * SCREEN_MARGIN,
     isNarrow: width < 360,
     isCompact: height < COMPACT_HEIGHT,
+    isTall: height >= 1050,
     isFontLarge: fontScale >= LARGE_FONT_SCALE,
   };
 }

@@ -23,7 +23,7 @@ export const TEXT_VARIANTS = {
     style: { fontFamily: FONTS.extraBold, fontSize: 30, lineHeight: 38, letterSpacing: -0.4 },
   },
   title: { maxScale: 1.5, style: { fontFamily: FONTS.extraBold, fontSize: 22, lineHeight: 28, letterSpacing: -0.2 } },
-  heading: { maxScale: 1.8, style: { fontFamily: FONTS.bold, fontSize: 18, lineHeight: 24 } },
+  heading: { maxScale: 1.65, style: { fontFamily: FONTS.bold, fontSize: 18, lineHeight: 24 } },
   body: { maxScale: 2, style: { fontFamily: FONTS.regular, fontSize: 15, lineHeight: 21 } },
   strong: { maxScale: 2, style: { fontFamily: FONTS.bold, fontSize: 15, lineHeight: 21 } },
   detail: { maxScale: 2, style: { fontFamily: FONTS.regular, fontSize: 14, lineHeight: 19 } },

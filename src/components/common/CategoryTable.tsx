@@ -38,12 +38,14 @@ export function CategoryTable({ tallies }: Props) {
                 <AppText variant="strong" style={styles.name}>
                   {name}
                 </AppText>
-                <AppText variant="detail" isSecondary>
-                  {count}
-                </AppText>
-                <AppText variant="strong" style={styles.accuracy}>
-                  {accuracy}%
-                </AppText>
+                <View style={styles.figures}>
+                  <AppText variant="detail" isSecondary>
+                    {count}
+                  </AppText>
+                  <AppText variant="strong" style={styles.accuracy}>
+                    {accuracy}%
+                  </AppText>
+                </View>
               </View>
               <ProgressBar label={`${name} accuracy`} fraction={accuracy / 100} color={fill} trackColor={tint} />
             </View>
@@ -58,5 +60,6 @@ const styles = StyleSheet.create({
   row: { gap: 6 },
   line: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 8 },
   name: { flexGrow: 1 },
-  accuracy: { minWidth: 42, marginLeft: "auto", textAlign: "right" },
+  figures: { flexDirection: "row", alignItems: "baseline", gap: 8 },
+  accuracy: { minWidth: 42, textAlign: "right" },
 });

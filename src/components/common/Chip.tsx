@@ -7,13 +7,25 @@ import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
 
-type Props = { text: string; tone: Pick<Tone, "text" | "tint">; icon?: IconName; trailingIcon?: IconName };
+type Props = {
+  text: string;
+  tone: Pick<Tone, "text" | "tint">;
+  icon?: IconName;
+  trailingIcon?: IconName;
+  isDense?: boolean;
+};
 
-export function Chip({ text, tone, icon, trailingIcon }: Props) {
+export function Chip({ text, tone, icon, trailingIcon, isDense }: Props) {
   return (
-    <View style={[styles.chip, { backgroundColor: tone.tint }]}>
+    <View style={[styles.chip, isDense && styles.denseChip, { backgroundColor: tone.tint }]}>
       {icon && <Icon name={icon} size={12} color={tone.text} />}
-      <AppText variant="chip" color={tone.text} isCentered maxFontSizeMultiplier={1.6} style={styles.text}>
+      <AppText
+        variant="chip"
+        color={tone.text}
+        isCentered
+        maxFontSizeMultiplier={1.6}
+        style={[styles.text, isDense && styles.denseText]}
+      >
         {text}
       </AppText>
       {trailingIcon && <Icon name={trailingIcon} size={10} color={tone.text} />}
@@ -39,6 +51,8 @@ const styles = StyleSheet.create({
     borderRadius: 20,
     maxWidth: "100%",
   },
+  denseChip: { paddingHorizontal: 7 },
   text: { flexShrink: 1 },
+  denseText: { fontSize: 11.5 },
   touchTarget: { minHeight: MIN_TOUCH_SIZE, maxWidth: "100%", justifyContent: "center" },
 });

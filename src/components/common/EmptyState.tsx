@@ -24,7 +24,7 @@ export function EmptyState({ illustration, message, detail, tone, children }: Pr
       <View style={[styles.disc, { backgroundColor: tint }]}>
         <Illustration name={illustration} color={text} height={76} />
       </View>
-      <AppText variant="title" role="heading" isCentered>
+      <AppText variant="title" role="heading" isCentered maxFontSizeMultiplier={1.3} style={styles.message}>
         {message}
       </AppText>
       {detail !== undefined && (
@@ -50,5 +50,6 @@ const styles = StyleSheet.create({
     paddingBottom: 28,
   },
   disc: { width: 140, height: 140, borderRadius: 70, alignItems: "center", justifyContent: "center", marginBottom: 12 },
+  message: { maxWidth: 244 },
   actions: { alignSelf: "stretch", gap: 10, marginTop: 14 },
 });

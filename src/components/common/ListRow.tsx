@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { type AccessibilityProps, StyleSheet, View } from "react-native";
 
+import { useLayout } from "@/hooks/useLayout";
 import { CARD_PADDING } from "@/theme/metrics";
 import { useColors } from "@/theme/useColors";
 
@@ -10,21 +11,20 @@ import { Touchable } from "./Touchable";
 type Props = AccessibilityProps & {
   title: string;
   detail?: string;
-  isTitleGerman?: boolean;
+
   trailing?: ReactNode;
   /** Makes the whole row one control; `trailing` must then not be one. */
   onPress?: () => void;
   label?: string;
 };
 
-export function ListRow({ title, detail, isTitleGerman, trailing, onPress, label, ...accessibilityProps }: Props) {
+export function ListRow({ title, detail, trailing, onPress, label, ...accessibilityProps }: Props) {
   const colors = useColors();
+  const { isFontLarge } = useLayout();
   const content = (
     <>
-      <View style={styles.text}>
-        <AppText variant="heading" isGerman={isTitleGerman}>
-          {title}
-        </AppText>
+      <View style={[styles.text, isFontLarge && styles.largeText]}>
+        <AppText variant="heading">{title}</AppText>
         {detail !== undefined && (
           <AppText variant="detail" isSecondary>
             {detail}
@@ -52,6 +52,7 @@ export function ListRow({ title, detail, isTitleGerman, trailing, onPress, label
 const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
     gap: 10,
     minHeight: 56,
@@ -59,4 +60,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   text: { flex: 1 },
+  // A wide trailing control then moves below the text, instead of breaking its words.
+  largeText: { minWidth: 180 },
 });

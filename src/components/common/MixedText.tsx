@@ -13,7 +13,8 @@ export function MixedText({ text, variant }: Props) {
       {text.split(/(“[^”]*”)/).map((segment, index) =>
         segment.startsWith("“") ? (
           <Text key={index} accessibilityLanguage="de-DE" style={styles.german}>
-            {segment}
+            {/* A word joiner keeps an ending such as “-en” on one line. */}
+            {segment.replace("“-", "“-\u2060")}
           </Text>
         ) : (
           segment

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { useLayout } from "@/hooks/useLayout";
 import { CONTROL_RADIUS, MIN_TOUCH_SIZE } from "@/theme/metrics";
 import { useColors } from "@/theme/useColors";
 
@@ -26,6 +27,8 @@ export function SegmentedControl<T>({
   appearance,
 }: Props<T>) {
   const colors = useColors();
+  const { isNarrow } = useLayout();
+  const isDense = values.length > 4;
   const { track, text, selection, selectedText, radius } = appearance ?? {
     track: colors.control,
     text: colors.secondaryText,
@@ -50,9 +53,9 @@ export function SegmentedControl<T>({
               <View style={[styles.selection, { backgroundColor: selection, borderRadius: radius - INSET }]} />
             )}
             <AppText
-              variant="strong"
+              variant={isDense && isNarrow ? "chip" : "strong"}
               color={isSelected ? selectedText : text}
-              maxFontSizeMultiplier={values.length > 4 ? 1.15 : 1.5}
+              maxFontSizeMultiplier={isDense ? 1.15 : 1.4}
             >
               {formatValue(value)}
             </AppText>

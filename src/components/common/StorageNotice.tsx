@@ -38,7 +38,7 @@ export function StorageNotice() {
     <View style={styles.margin}>
       <View style={[styles.notice, { backgroundColor: hint.tint }]}>
         <Icon name="problem" size={16} color={hint.text} />
-        <AppText variant="detail" maxFontSizeMultiplier={1.3} style={styles.message}>
+        <AppText variant="detail" maxFontSizeMultiplier={1.1} style={styles.message}>
           {MESSAGES[problem]}
         </AppText>
         <ChipButton {...action} label={action.text} tone={{ text: hint.onFill, tint: hint.fill }} />

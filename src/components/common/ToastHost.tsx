@@ -15,6 +15,7 @@ import { Confetti } from "./Confetti";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
+/** At the top, the toast is only as wide as its text, so that the close button stays free. */
 type Props = { position: { top: number } | { bottom: number } };
 
 /** Shows the current toast while its screen has focus. */
@@ -28,11 +29,17 @@ export function ToastHost({ position }: Props) {
   if (!toast) return null;
 
   const { message, kind, action } = toast;
+  const isAtTop = "top" in position;
   return (
-    <View style={[styles.host, position]}>
+    <View style={[styles.host, position, isAtTop && styles.topHost]}>
       <Animated.View key={message} style={[styles.toast, { backgroundColor: colors.toast }, entrance]}>
         <Icon name={kind} size={16} color={ON_PLAYER_COLORS.highlight} />
-        <AppText variant="strong" color={colors.onToast} maxFontSizeMultiplier={1.5} style={styles.message}>
+        <AppText
+          variant="strong"
+          color={colors.onToast}
+          maxFontSizeMultiplier={isAtTop ? 1.15 : 1.5}
+          style={styles.message}
+        >
           {message}
         </AppText>
         {action && (
@@ -65,6 +72,7 @@ const styles = StyleSheet.create({
     borderRadius: CONTROL_RADIUS,
     boxShadow: "0 4px 16px rgba(0, 0, 0, 0.25)",
   },
-  message: { flex: 1, paddingVertical: 13 },
+  topHost: { alignItems: "center", paddingHorizontal: 56 },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: 11 },
   action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, alignItems: "flex-end", justifyContent: "center" },
 });

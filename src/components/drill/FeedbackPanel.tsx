@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
 
 import { AppText } from "@/components/common/AppText";
@@ -9,13 +9,14 @@ import { Icon } from "@/components/common/Icon";
 import { DigitTiles, highlightDigits, measureColumns } from "@/components/feedback/DigitTiles";
 import { Transcript } from "@/components/feedback/Transcript";
 import { WrongAnswerDetails } from "@/components/feedback/WrongAnswerDetails";
+import { SheetScroll } from "@/components/question/SheetScroll";
 import { findMatchingAnswer, listAcceptedAnswers } from "@/data/answers";
 import type { AnsweredItem } from "@/data/progressSchemas";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useDoubleTapGuard } from "@/hooks/useDoubleTapGuard";
 import { useLayout } from "@/hooks/useLayout";
 import type { AttemptOutcome } from "@/services/sessionRecorder";
-import { SCREEN_MARGIN } from "@/theme/metrics";
+
 import { FADE_IN_UP, useMotion } from "@/theme/motion";
 import { useColors } from "@/theme/useColors";
 
@@ -59,7 +60,7 @@ export function FeedbackPanel({ answer, outcome, onNext }: Props) {
           </View>
         )}
       </View>
-      <ScrollView tabIndex={0} persistentScrollbar style={styles.scroll} contentContainerStyle={styles.scrollContent}>
+      <SheetScroll>
         <Animated.View style={[styles.details, correct && styles.correctDetails, entrance]}>
           {correct ? (
             <CorrectAnswerDetails answer={answer} width={contentWidth} />
@@ -67,7 +68,7 @@ export function FeedbackPanel({ answer, outcome, onNext }: Props) {
             <WrongAnswerDetails item={item} userAnswer={userAnswer} width={contentWidth} />
           )}
         </Animated.View>
-      </ScrollView>
+      </SheetScroll>
       <Button label="Next" tone={tone} onPress={handleNext} />
     </>
   );
@@ -98,9 +99,7 @@ const styles = StyleSheet.create({
   verdict: { flexDirection: "row", alignItems: "center", gap: 8, height: 62, paddingTop: 10, zIndex: 1 },
   compactVerdict: { height: 48, paddingTop: 6 },
   verdictText: { flex: 1, fontSize: 26, lineHeight: 32 },
-  scroll: { flex: 1, marginHorizontal: -SCREEN_MARGIN, marginBottom: 8 },
-  scrollContent: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN },
-  details: { flexGrow: 1, gap: 12, paddingBottom: 4 },
+  details: { flexGrow: 1, gap: 11 },
   correctDetails: { justifyContent: "center", gap: 14, paddingBottom: 16 },
   centered: { alignItems: "center" },
 });

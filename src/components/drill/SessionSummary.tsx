@@ -1,5 +1,5 @@
 import { Fragment } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/common/AppText";
 import { Button } from "@/components/common/Button";
@@ -9,6 +9,7 @@ import { Icon } from "@/components/common/Icon";
 import { ScoreHero } from "@/components/feedback/ScoreHero";
 import { useOpenPractice } from "@/components/navigation/routes";
 import { PlayerScreen, PlayerSheet } from "@/components/question/PlayerScreen";
+import { SheetScroll } from "@/components/question/SheetScroll";
 import { getAccuracy } from "@/data/statistics";
 import { useDoubleTapGuard } from "@/hooks/useDoubleTapGuard";
 import { useLayout } from "@/hooks/useLayout";
@@ -76,7 +77,7 @@ export function SessionSummary({
         </AppText>
       </ScoreHero>
       <PlayerSheet>
-        <ScrollView tabIndex={0} style={styles.scroll} contentContainerStyle={styles.scrollContent}>
+        <SheetScroll>
           <View style={styles.figures}>
             <FigureRow figures={figures} backgroundColor={colors.control} />
           </View>
@@ -86,7 +87,7 @@ export function SessionSummary({
               <MissedItemRow answer={answer} />
             </Fragment>
           ))}
-        </ScrollView>
+        </SheetScroll>
         <View style={[styles.actions, isCompact && styles.compactActions]}>
           {(!isReview || canReviewAgain) && (
             <View style={isCompact && styles.compactAction}>
@@ -103,10 +104,8 @@ export function SessionSummary({
 }
 
 const styles = StyleSheet.create({
-  scroll: { flexGrow: 0, marginHorizontal: -SCREEN_MARGIN },
-  scrollContent: { paddingHorizontal: SCREEN_MARGIN },
   figures: { paddingTop: SCREEN_MARGIN, paddingBottom: 6 },
-  actions: { gap: 10, paddingTop: 10 },
+  actions: { gap: 10 },
   compactActions: { flexDirection: "row-reverse" },
   compactAction: { flex: 1 },
 });

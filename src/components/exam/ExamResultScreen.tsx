@@ -55,7 +55,7 @@ function ResultDetails({ result: { session, tallies, wrongAnswers } }: { result:
       <ScoreCard session={session} />
       <CategoryTable tallies={tallies} />
       {wrongAnswers.length > 0 && (
-        <Section title={`Added to Review · ${wrongAnswers.length}`}>
+        <Section title={`Wrong answers · ${wrongAnswers.length}`}>
           <View style={styles.cards}>
             {wrongAnswers.map((answer) => (
               <WrongAnswerCard key={answer.item.id} answer={answer} />
@@ -78,7 +78,7 @@ function ScoreCard({ session }: { session: Session }) {
         fraction={score / 100}
         verdict={isPassed ? "Bestanden!" : "Noch nicht"}
       >
-        <AppText variant="detail" color={text} isCentered>
+        <AppText variant="detail" color={text} isCentered maxFontSizeMultiplier={1.3}>
           {day} · {conditions}
         </AppText>
       </ScoreHero>
@@ -86,7 +86,7 @@ function ScoreCard({ session }: { session: Session }) {
         <View style={[styles.scaleFill, { width: `${score}%` }]} />
         <View style={styles.passLine} />
       </View>
-      <AppText variant="chip" color={highlight} isCentered>
+      <AppText variant="chip" color={highlight} isCentered maxFontSizeMultiplier={1.4}>
         {isPassed ? "Passed" : "Not passed"} · pass mark {PASS_PERCENT}%
       </AppText>
     </View>

@@ -30,18 +30,18 @@ function listCells(item: ClipItem, userAnswer: string): { typed: DiffCell[]; exp
 
 export function AnswerDiff({ item, userAnswer, width }: Props) {
   const colors = useColors();
-  const { isCompact, isFontLarge } = useLayout();
+  const { isCompact } = useLayout();
   const { typed, expected } = listCells(item, userAnswer);
   const maxDigitWidth = isCompact ? 32 : 40;
   const inlineColumns = measureColumns([expected, typed], width - LABEL_WIDTH, maxDigitWidth);
-  const isStacked = isFontLarge || inlineColumns.digitWidth < MIN_INLINE_DIGIT_WIDTH;
+  const isStacked = inlineColumns.digitWidth < MIN_INLINE_DIGIT_WIDTH;
   const columns = isStacked ? measureColumns([expected, typed], width, maxDigitWidth) : inlineColumns;
 
   return (
     <View style={styles.rows}>
       <DiffRow label="You typed" value={userAnswer || "nothing"} isStacked={isStacked}>
         {userAnswer === "" ? (
-          <AppText variant="strong" isSecondary>
+          <AppText variant="strong" isSecondary maxFontSizeMultiplier={1.5}>
             No answer
           </AppText>
         ) : (
@@ -73,7 +73,7 @@ function DiffRow({
       aria-label={`${label}: ${value}`}
       style={isStacked ? styles.stackedRow : styles.inlineRow}
     >
-      <AppText variant="detail" isSecondary style={!isStacked && styles.inlineLabel}>
+      <AppText variant="detail" isSecondary maxFontSizeMultiplier={1.15} style={!isStacked && styles.inlineLabel}>
         {label}
       </AppText>
       {children}

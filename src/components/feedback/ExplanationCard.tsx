@@ -6,12 +6,12 @@ import { MixedText } from "@/components/common/MixedText";
 import { Touchable } from "@/components/common/Touchable";
 import { useAppNavigation } from "@/components/navigation/routes";
 import type { AnswerFormat } from "@/data/answerFormats";
-import { diagnoseError } from "@/data/errorClassification";
+import type { ErrorDiagnosis } from "@/data/errorClassification";
 import { type Category, type ClipItem, getAnswerFormat } from "@/data/packSchemas";
 import { CONTROL_RADIUS } from "@/theme/metrics";
 import { useColors } from "@/theme/useColors";
 
-type Props = { item: ClipItem; userAnswer: string };
+type Props = { item: ClipItem; diagnosis: ErrorDiagnosis | null };
 
 const FORMAT_GUIDES: Record<AnswerFormat, Category> = {
   number: "numbers",
@@ -22,10 +22,10 @@ const FORMAT_GUIDES: Record<AnswerFormat, Category> = {
 };
 
 /** Says why the answer was wrong, if that is known, and opens the guide. */
-export function ExplanationCard({ item, userAnswer }: Props) {
+export function ExplanationCard({ item, diagnosis }: Props) {
   const navigation = useAppNavigation();
   const { hint } = useColors();
-  const diagnosis = diagnoseError(item, userAnswer);
+
   // A misheard time in a conversation is explained in the guide to times.
   const category =
     !diagnosis || diagnosis.cause === "distractor" ? item.category : FORMAT_GUIDES[getAnswerFormat(item)];

@@ -2,7 +2,7 @@ import { StyleSheet, type TextStyle, View } from "react-native";
 
 import { AppText } from "@/components/common/AppText";
 import type { ClipItem } from "@/data/packSchemas";
-import { splitTranscriptLine } from "@/data/transcriptParts";
+import { groupUnbreakableParts, splitTranscriptLine, type TranscriptPart } from "@/data/transcriptParts";
 import { useLayout } from "@/hooks/useLayout";
 import type { Tone } from "@/theme/colors";
 import { FONTS } from "@/theme/typography";
@@ -10,24 +10,24 @@ import { useColors } from "@/theme/useColors";
 
 type Props = { item: ClipItem; isCentered?: boolean };
 
+/** A transcript of this length fits one line in the large font. */
+export const SHORT_TRANSCRIPT_LENGTH = 30;
+
+/** Keeps the longest unbreakable part of a number word within a small phone. */
+const MAX_FONT_SCALE = 1.5;
+
 /** Shows the value under each part of a number word. A conversation has one block per turn. */
-export function Transcript({ item, isCentered }: Props) {
+export function Transcript({ item: { category, transcript }, isCentered }: Props) {
   const colors = useColors();
   const { isCompact } = useLayout();
-  const tone = colors.categories[item.category];
-  if (item.category !== "conversation") {
-    return (
-      <AnnotatedLine
-        line={item.transcript}
-        tone={tone}
-        wordStyle={isCompact ? styles.mediumWord : styles.largeWord}
-        isCentered={isCentered}
-      />
-    );
+  const tone = colors.categories[category];
+  if (category !== "conversation") {
+    const wordStyle = isCompact || transcript.length > SHORT_TRANSCRIPT_LENGTH ? styles.mediumWord : styles.largeWord;
+    return <AnnotatedLine line={transcript} tone={tone} wordStyle={wordStyle} isCentered={isCentered} />;
   }
   return (
     <View style={styles.turns}>
-      {item.transcript.split("\n").map((line, index) => (
+      {transcript.split("\n").map((line, index) => (
         <View key={index} style={[styles.turn, { backgroundColor: index % 2 === 0 ? tone.tint : colors.control }]}>
           <AnnotatedLine line={line} tone={tone} />
         </View>
@@ -36,52 +36,63 @@ export function Transcript({ item, isCentered }: Props) {
   );
 }
 
-type LineProps = { line: string; tone: Tone; wordStyle?: TextStyle; isCentered?: boolean };
+type WordProps = { tone: Tone; wordStyle?: TextStyle; isCentered?: boolean };
 
-/** Each part is its own box, so that a long number word wraps between parts. */
-function AnnotatedLine({ line, tone, wordStyle, isCentered }: LineProps) {
+function AnnotatedLine({ line, ...wordProps }: WordProps & { line: string }) {
+  const { wordStyle, isCentered } = wordProps;
   return (
     <View
       accessible
       role="img"
       aria-label={line}
       accessibilityLanguage="de-DE"
-      style={[styles.line, isCentered && styles.centered]}
+      style={[styles.wrappingRow, { columnGap: wordStyle ? 8 : 4 }, isCentered && styles.centered]}
     >
-      {splitTranscriptLine(line).flatMap((parts, wordIndex) =>
-        parts.map(({ text, value }, partIndex) => {
-          const key = `${wordIndex}-${partIndex}`;
-          const spacing = { marginRight: partIndex < parts.length - 1 ? 2 : wordStyle ? 7 : 4 };
-          if (parts.every((part) => part.value === null)) {
-            return (
-              <AppText key={key} maxFontSizeMultiplier={MAX_FONT_SCALE} style={[wordStyle, spacing]}>
-                {text}
-              </AppText>
-            );
-          }
-          return (
-            <View key={key} style={[styles.part, spacing]}>
-              <AppText variant="strong" maxFontSizeMultiplier={MAX_FONT_SCALE} style={wordStyle}>
-                {text}
-              </AppText>
-              <View style={[styles.rule, { backgroundColor: tone.fill }]} />
-              <AppText variant="chip" color={tone.text} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-                {value}
-              </AppText>
-            </View>
-          );
-        }),
+      {splitTranscriptLine(line).map((parts, index) =>
+        parts.some(({ value }) => value !== null) ? (
+          <NumberWord key={index} parts={parts} {...wordProps} />
+        ) : (
+          <AppText key={index} maxFontSizeMultiplier={MAX_FONT_SCALE} style={wordStyle}>
+            {parts.map(({ text }) => text)}
+          </AppText>
+        ),
       )}
     </View>
   );
 }
 
-/** Keeps the longest part of a number word within a small phone. */
-const MAX_FONT_SCALE = 1.5;
+/** Moves to the next line as a whole if it fits there, and otherwise wraps between its parts. */
+function NumberWord({ parts, tone, wordStyle, isCentered }: WordProps & { parts: TranscriptPart[] }) {
+  return (
+    <View style={[styles.wrappingRow, styles.word, isCentered && styles.centered]}>
+      {groupUnbreakableParts(parts).map((group, groupIndex) => (
+        <View key={groupIndex} style={styles.group}>
+          {group.map(({ text, value }, index) => (
+            <View key={index} style={styles.part}>
+              <AppText variant="strong" maxFontSizeMultiplier={MAX_FONT_SCALE} style={wordStyle}>
+                {text}
+              </AppText>
+              <View style={[styles.rule, { backgroundColor: tone.fill }]} />
+              {value !== null && (
+                <AppText variant="chip" color={tone.text} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+                  {value}
+                </AppText>
+              )}
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const PART_GAP = 2;
 
 const styles = StyleSheet.create({
-  line: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-start", marginRight: -4 },
+  wrappingRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-start" },
   centered: { justifyContent: "center" },
+  word: { maxWidth: "100%", columnGap: PART_GAP },
+  group: { flexDirection: "row", columnGap: PART_GAP },
   part: { alignItems: "center", paddingBottom: 2 },
   mediumWord: { fontFamily: FONTS.bold, fontSize: 17, lineHeight: 23 },
   largeWord: { fontFamily: FONTS.bold, fontSize: 20, lineHeight: 26 },

@@ -5,7 +5,7 @@ import { PreviewIcon } from "@/components/common/PreviewIcon";
 import { Touchable } from "@/components/common/Touchable";
 import type { GuideExample } from "@/data/guides";
 import type { Category } from "@/data/packSchemas";
-import { splitTranscriptLine } from "@/data/transcriptParts";
+import { groupUnbreakableParts, splitTranscriptLine } from "@/data/transcriptParts";
 import { useClipPreview } from "@/hooks/useClipPreview";
 import { CARD_PADDING } from "@/theme/metrics";
 import { useColors } from "@/theme/useColors";
@@ -13,10 +13,14 @@ import { useColors } from "@/theme/useColors";
 /** `itemId` is undefined while the pack is not installed. */
 type Props = { example: GuideExample; category: Category; itemId: string | undefined };
 
-/** Lets a long number word wrap between its parts. */
+/** Inserts soft hyphens, at which a long number word can wrap. */
 function insertBreakPoints(german: string): string {
   return splitTranscriptLine(german)
-    .map((parts) => parts.map(({ text }) => text).join("\u200b"))
+    .map((parts) =>
+      groupUnbreakableParts(parts)
+        .map((group) => group.map(({ text }) => text).join(""))
+        .join("\u00ad"),
+    )
     .join(" ");
 }
 

@@ -22,6 +22,7 @@ type Props = { category: Category; width: number; accuracy: number | null; diffi
 
 /** Below this width, the longest title needs a smaller font. */
 const NARROW_TILE_WIDTH = 160;
+const MAX_ILLUSTRATION_HEIGHT = 100;
 
 export function CategoryTile({ category, width, accuracy, difficulty }: Props) {
   const navigation = useAppNavigation();
@@ -47,7 +48,12 @@ export function CategoryTile({ category, width, accuracy, difficulty }: Props) {
   }
 
   return (
-    <View style={[styles.tile, { width, backgroundColor: palette.tint }]}>
+    <View
+      style={[
+        styles.tile,
+        { width, paddingTop: width * 0.095, paddingBottom: width * 0.06, backgroundColor: palette.tint },
+      ]}
+    >
       {/* A sibling of the chips, because a screen reader cannot reach a control inside another. */}
       <Touchable
         label={`${english}, ${detail ?? downloadText}`}
@@ -56,7 +62,7 @@ export function CategoryTile({ category, width, accuracy, difficulty }: Props) {
         pressedStyle={[styles.pressed, { backgroundColor: palette.fill }]}
       />
       <View aria-hidden style={styles.content}>
-        <Illustration name={category} color={palette.text} height={isNarrow ? 50 : 60} />
+        <Illustration name={category} color={palette.text} height={Math.min(MAX_ILLUSTRATION_HEIGHT, width * 0.36)} />
         <AppText variant="label" color={palette.text} style={styles.germanName}>
           {german}
         </AppText>
@@ -70,7 +76,7 @@ export function CategoryTile({ category, width, accuracy, difficulty }: Props) {
         )}
         {downloadText !== undefined && (
           <View style={styles.download}>
-            <Chip text={downloadText} tone={chipTone} />
+            <Chip text={downloadText} tone={chipTone} isDense={isNarrow} />
           </View>
         )}
       </View>
@@ -115,6 +121,7 @@ export function CategoryTile({ category, width, accuracy, difficulty }: Props) {
           <ChipButton
             text={`Update (${formatSize(pack.sizeBytes)})`}
             label={`Update ${english}`}
+            isDense={isNarrow}
             tone={chipTone}
             onPress={() => downloadPack(category)}
           />
@@ -138,8 +145,7 @@ export function CategoryTile({ category, width, accuracy, difficulty }: Props) {
 const styles = StyleSheet.create({
   tile: {
     minHeight: 176,
-    paddingTop: 16,
-    paddingBottom: 10,
+
     paddingHorizontal: 3,
     borderRadius: CARD_RADIUS,
     overflow: "hidden",
@@ -147,8 +153,8 @@ const styles = StyleSheet.create({
   pressed: { opacity: 0.14 },
   content: { alignItems: "center", pointerEvents: "none" },
   germanName: { marginTop: 10, fontSize: 12, lineHeight: 16 },
-  narrowTitle: { fontSize: 18, lineHeight: 24 },
-  narrowDetail: { fontSize: 13 },
+  narrowTitle: { fontSize: 17, lineHeight: 24 },
+  narrowDetail: { fontSize: 12.5 },
   download: { marginVertical: 6, maxWidth: "100%" },
   controls: { alignItems: "center", pointerEvents: "box-none" },
   transfer: {

@@ -42,7 +42,7 @@ export function DifficultyChip({ difficulty, tone, isNarrow }: Props) {
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <BottomSheet title="How large should the numbers be?" onClose={() => setIsSheetOpen(false)}>
+        <BottomSheet title="Number range" onClose={() => setIsSheetOpen(false)}>
           <View role="radiogroup" aria-label="Difficulty" style={styles.options}>
             <ListCard>
               {DIFFICULTIES.map((option) => (

@@ -20,7 +20,7 @@ import { CategoryTile } from "./CategoryTile";
 import { StreakCard } from "./StreakCard";
 import { WelcomeCard } from "./WelcomeCard";
 
-const MIN_WIDTH_FOR_THREE_COLUMNS = 540;
+const MIN_TABLET_CONTENT_WIDTH = 540;
 
 export function PracticeScreen() {
   const navigation = useAppNavigation();
@@ -51,7 +51,7 @@ function PracticeContent({ progress, settings }: { progress: Progress; settings:
   const { contentWidth, isFontLarge } = useLayout();
   const hasPacks = useInstalledCategories().length > 0;
   const suggestion = findSuggestedCause(progress.days);
-  const columnCount = (contentWidth >= MIN_WIDTH_FOR_THREE_COLUMNS ? 3 : 2) - Number(isFontLarge);
+  const columnCount = isFontLarge && contentWidth < MIN_TABLET_CONTENT_WIDTH ? 1 : 2;
   const tileWidth = Math.floor((contentWidth - (columnCount - 1) * GRID_GAP) / columnCount);
 
   return (
@@ -63,7 +63,7 @@ function PracticeContent({ progress, settings }: { progress: Progress; settings:
       )}
       {hasPacks && suggestion && (
         <ListCard>
-          <CauseRow cause={suggestion.cause} detail="Your most common mistake" />
+          <CauseRow cause={suggestion.cause} detail="Your top mistake" />
         </ListCard>
       )}
       <Section title="Listen to">

@@ -26,10 +26,10 @@ export function AnswerField({ format, text, accentColor, onShowAnswer }: Props) 
   const { contentWidth, isCompact } = useLayout();
   const { fieldHeight } = usePadMetrics();
   const hint = FORMAT_HINTS[format];
-  const lineHeight = isCompact ? 38 : 48;
+  const lineHeight = isCompact ? 36 : 48;
   const font = {
     lineHeight,
-    fontSize: Math.min(isCompact ? 32 : 40, contentWidth / (DIGIT_WIDTH * (text.length + 2))),
+    fontSize: Math.min(isCompact ? 30 : 40, contentWidth / (DIGIT_WIDTH * (text.length + 2))),
   };
 
   return (

@@ -12,7 +12,7 @@ const SHORT_WINDOW_HEIGHT = 640;
 /** The diameter of the play button with its halo, which the countdown shares. */
 export function usePlayerDiameter(): number {
   const { height } = useWindowDimensions();
-  if (height < SHORT_WINDOW_HEIGHT) return 66;
+  if (height < SHORT_WINDOW_HEIGHT) return 62;
   return height < COMPACT_HEIGHT ? 96 : 122;
 }
 

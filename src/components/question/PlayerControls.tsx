@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
 import { AppText } from "@/components/common/AppText";
-import { Chip } from "@/components/common/Chip";
+
 import { Icon } from "@/components/common/Icon";
 import { Touchable } from "@/components/common/Touchable";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
@@ -27,9 +27,9 @@ const VOLUME_HINT = "Turn up the volume";
 
 export function PlayerControls({ promptText, replay, center, footer }: Props) {
   const { isCompact } = useLayout();
+  const isMuted = useStore(useServices().deviceState, (device) => device.isMuted);
   return (
     <ScrollView bounces={false} contentContainerStyle={[styles.content, isCompact && styles.compactContent]}>
-      <VolumeHint />
       {promptText !== null && (
         <AppText
           variant={isCompact ? "strong" : "title"}
@@ -45,14 +45,12 @@ export function PlayerControls({ promptText, replay, center, footer }: Props) {
       <View style={styles.transport}>
         <Touchable {...replay} style={[styles.side, replay.disabled && styles.disabled]}>
           <Icon name="replay" size={isCompact ? 20 : 24} color={text} />
-          <AppText variant="chip" color={text} isCentered maxFontSizeMultiplier={1.2}>
+          <AppText variant="chip" color={text} isCentered maxFontSizeMultiplier={1.1}>
             {replay.label}
           </AppText>
         </Touchable>
         {center}
-        <View style={styles.side}>
-          <Waveform />
-        </View>
+        <View style={styles.side}>{isMuted ? <VolumeHint /> : <Waveform />}</View>
       </View>
       {footer}
     </ScrollView>
@@ -60,12 +58,13 @@ export function PlayerControls({ promptText, replay, center, footer }: Props) {
 }
 
 function VolumeHint() {
-  const isMuted = useStore(useServices().deviceState, (device) => device.isMuted);
-  useAnnouncement(isMuted ? VOLUME_HINT : null);
-  if (!isMuted) return null;
+  useAnnouncement(VOLUME_HINT);
   return (
     <View style={styles.hint}>
-      <Chip text={VOLUME_HINT} icon="muted" tone={{ text: onHighlight, tint: highlight }} />
+      <Icon name="muted" size={14} color={onHighlight} />
+      <AppText variant="chip" color={onHighlight} isCentered maxFontSizeMultiplier={1.1}>
+        {VOLUME_HINT}
+      </AppText>
     </View>
   );
 }
@@ -81,7 +80,14 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
   },
   compactContent: { gap: 5, paddingVertical: 4 },
-  hint: { alignItems: "center" },
+  hint: {
+    maxWidth: 94,
+    alignItems: "center",
+    paddingHorizontal: 8,
+    paddingVertical: 3,
+    borderRadius: 12,
+    backgroundColor: highlight,
+  },
   prompt: { fontSize: 20, lineHeight: 26 },
   transport: { flexDirection: "row", alignItems: "center", gap: 4 },
   side: { flex: 1, minHeight: MIN_TOUCH_SIZE, alignItems: "center", justifyContent: "center", gap: 3 },

@@ -11,7 +11,7 @@ import { ToastHost } from "@/components/common/ToastHost";
 import { useAppNavigation } from "@/components/navigation/routes";
 import { useLayout } from "@/hooks/useLayout";
 import { ON_PLAYER_COLORS, type Palette } from "@/theme/colors";
-import { CENTERED_COLUMN, MIN_TOUCH_SIZE, SCREEN_MARGIN, SHEET_RADIUS } from "@/theme/metrics";
+import { CENTERED_COLUMN, SCREEN_MARGIN, SHEET_RADIUS } from "@/theme/metrics";
 import { TABULAR_FIGURES } from "@/theme/typography";
 import { useColors } from "@/theme/useColors";
 
@@ -59,7 +59,7 @@ export function PlayerScreen({ palette, title, position, children }: Props) {
       )}
       <StorageNotice />
       {children}
-      <ToastHost position={{ top: top + MIN_TOUCH_SIZE + 14 }} />
+      <ToastHost position={{ top }} />
     </View>
   );
 }

@@ -39,7 +39,7 @@ export const MistakeRow = memo(function MistakeRow({ mistake, today, isPackInsta
     void mistakeService.removeMistake(itemId);
     toasts.show({
       kind: "info",
-      message: `Removed ${title}`,
+      message: `Mistake removed: ${title}`,
       action: { label: "Undo", onPress: () => void mistakeService.restoreMistake(itemId) },
     });
   }

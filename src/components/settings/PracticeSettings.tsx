@@ -1,4 +1,4 @@
-import { StyleSheet, Switch, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/common/AppText";
 import { Card, ListCard } from "@/components/common/Card";
@@ -9,16 +9,17 @@ import { SegmentedField } from "@/components/common/SegmentedControl";
 import { VOICES } from "@/data/packSchemas";
 import { DAILY_GOAL_RANGE, type Settings, SPEEDS } from "@/data/settings";
 import { useServices } from "@/hooks/useServices";
-import { ON_PLAYER_COLORS } from "@/theme/colors";
+
 import { GRID_GAP } from "@/theme/metrics";
 import { TABULAR_FIGURES } from "@/theme/typography";
 import { useColors } from "@/theme/useColors";
 import { capitalize, formatSpeed } from "@/utils/formatting";
 
+import { SwitchIndicator } from "./SwitchIndicator";
+
 type Props = { settings: Settings };
 
 export function PracticeSettings({ settings }: Props) {
-  const colors = useColors();
   const { settingsService } = useServices();
   const updateSettings = (changes: Partial<Settings>) => void settingsService.updateSettings(changes);
 
@@ -50,17 +51,13 @@ export function PracticeSettings({ settings }: Props) {
             }
           />
           <ListRow
+            role="switch"
+            label="Haptics"
+            aria-checked={settings.haptics}
             title="Haptics"
             detail="Feel keys and results"
-            trailing={
-              <Switch
-                aria-label="Haptics"
-                value={settings.haptics}
-                onValueChange={(haptics) => updateSettings({ haptics })}
-                trackColor={{ true: colors.brand.fill, false: colors.strongControl }}
-                thumbColor={ON_PLAYER_COLORS.text}
-              />
-            }
+            trailing={<SwitchIndicator isOn={settings.haptics} />}
+            onPress={() => updateSettings({ haptics: !settings.haptics })}
           />
         </ListCard>
       </View>

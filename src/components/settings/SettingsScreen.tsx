@@ -42,7 +42,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<"Settings">) {
           />
           <ListRow
             title="Reset all progress"
-            detail="Keeps your downloads and settings"
+            detail="Keeps packs and settings"
             trailing={<Icon name="replay" size={17} color={colors.wrong.text} />}
             onPress={() => setIsResetOpen(true)}
           />

@@ -22,7 +22,7 @@ type Props = ChartProps & { height: number; axisLabels: { text: string; y: numbe
 
 /** Draws the axis labels and the selected day behind `children`, and reports touches. */
 export function ChartFrame({ days, slotWidth, selectedIndex, onTouch, summary, height, axisLabels, children }: Props) {
-  const { brand } = useColors();
+  const { control } = useColors();
   return (
     <View
       accessible
@@ -40,7 +40,7 @@ export function ChartFrame({ days, slotWidth, selectedIndex, onTouch, summary, h
       ))}
       <View style={styles.layer}>
         <Svg width={slotWidth * days.length} height={height}>
-          <Rect x={selectedIndex * slotWidth} width={slotWidth} height={height} rx={3} fill={brand.tint} />
+          <Rect x={selectedIndex * slotWidth} width={slotWidth} height={height} rx={3} fill={control} />
         </Svg>
       </View>
       <View style={styles.layer}>{children}</View>

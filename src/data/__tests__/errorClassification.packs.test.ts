@@ -2,8 +2,7 @@ import * as fc from "fast-check";
 
 import { readCommittedItems } from "../../../test/readCommittedItems";
 import { isAnswerCorrect } from "../answers";
-import { canErrorOccur, classifyError } from "../errorClassification";
-import { explainError } from "../errorExplanation";
+import { canErrorOccur, classifyError, diagnoseError } from "../errorClassification";
 import type { ErrorCause } from "../errorTypes";
 import { CATEGORIES, type Category } from "../packSchemas";
 import { listSpokenAnswers } from "../spokenAnswers";
@@ -56,7 +55,7 @@ describe.each(CATEGORIES)("the %s pack", (category) => {
     test("its explanation fits the feedback card", () => {
       fc.assert(
         fc.property(errorArbitrary, ({ item, userAnswer }) => {
-          const { title, body } = explainError(item, userAnswer);
+          const { title, body } = diagnoseError(item, userAnswer);
           expect(title.length).toBeLessThanOrEqual(34);
           expect(body.length).toBeLessThanOrEqual(120);
         }),

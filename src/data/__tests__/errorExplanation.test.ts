@@ -1,11 +1,12 @@
 import { createItem } from "../../../test/createItem";
-import { ERROR_CAUSE_LABELS, explainError } from "../errorExplanation";
+import { diagnoseError } from "../errorClassification";
+import { ERROR_CAUSE_LABELS } from "../errorExplanation";
 import { createSpokenItem } from "./createSpokenItem";
 
 const JULY_THIRD = "der dritte Juli zweitausendvierundzwanzig";
 
 test("an explanation has a cause, a title and a body", () => {
-  expect(explainError(createSpokenItem("numbers", "dreihundertsiebenundvierzig", "347"), "374")).toEqual({
+  expect(diagnoseError(createSpokenItem("numbers", "dreihundertsiebenundvierzig", "347"), "374")).toEqual({
     cause: "digitInversion",
     title: "You swapped two digits",
     body: "German says the ones first: “siebenundvierzig” is 7 and 40. That makes 47, not 74.",
@@ -13,7 +14,7 @@ test("an explanation has a cause, a title and a body", () => {
 });
 
 test("an unclassified answer has no explanation", () => {
-  expect(explainError(createItem(), "48")).toBeNull();
+  expect(diagnoseError(createItem(), "48")).toBeNull();
 });
 
 test.each([
@@ -36,12 +37,12 @@ test.each([
   ["money", "zwölf Euro fünfzig", "12,50", "1250", "12,50. Without it, you typed 1250 euros"],
   ["phone", "neun null null, null neun", "900 09", "9009", "has 3 zeros, and you typed 2 zeros"],
 ])("%s: %j (%s) typed as %s mentions %s", (category, transcript, answers, userAnswer, expectedText) => {
-  expect(explainError(createSpokenItem(category, transcript, answers), userAnswer)?.body).toContain(expectedText);
+  expect(diagnoseError(createSpokenItem(category, transcript, answers), userAnswer)?.body).toContain(expectedText);
 });
 
 test("a distractor's explanation names both values", () => {
   const item = createItem({ category: "conversation", answerFormat: "number", answer: "47", distractors: ["12"] });
-  expect(explainError(item, "12")?.body).toContain("You heard 12 correctly, but the question asks for 47");
+  expect(diagnoseError(item, "12")?.body).toContain("You heard 12 correctly, but the question asks for 47");
 });
 
 test.each(Object.entries(ERROR_CAUSE_LABELS))("the label of %s fits a statistics row", (_, { title, example }) => {

@@ -1,6 +1,6 @@
 import { readCommittedItems } from "../../../test/readCommittedItems";
 import { CATEGORIES } from "../packSchemas";
-import { splitTranscriptLine } from "../transcriptParts";
+import { groupUnbreakableParts, splitTranscriptLine } from "../transcriptParts";
 
 /** Joins the parts of a word with "·" and writes each value in brackets. */
 function formatLine(line: string): string {
@@ -71,4 +71,12 @@ describe.each(CATEGORIES)("in the %s pack", (category) => {
     const parts = readLines().flatMap((line) => splitTranscriptLine(line).flat());
     expect(parts.filter(({ text, value }) => value !== null && text.length > 17)).toEqual([]);
   });
+});
+
+test("ones, und and tens form one unbreakable group", () => {
+  const [parts] = splitTranscriptLine("dreihundertsiebenundvierzig");
+
+  const groups = groupUnbreakableParts(parts).map((group) => group.map(({ text }) => text));
+
+  expect(groups).toEqual([["dreihundert"], ["sieben", "und", "vierzig"]]);
 });
