@@ -6,10 +6,14 @@ import { PROJECT_DIRECTORY } from "./projectPaths";
 const EXAMPLE_PACK_HOST_URL = "https://packs.example.org";
 
 /** Runs an installed Expo executable in the project and returns its standard output. */
-export function runExpoTool(executable: "expo" | "expo-modules-autolinking", args: string[]): string {
+export function runExpoTool(
+  executable: "expo" | "expo-modules-autolinking",
+  args: string[],
+  env: Record<string, string> = {},
+): string {
   return execFileSync("npx", ["--no", "--", executable, ...args], {
     cwd: PROJECT_DIRECTORY,
-    env: { EXPO_PUBLIC_PACK_HOST_URL: EXAMPLE_PACK_HOST_URL, ...process.env },
+    env: { EXPO_PUBLIC_PACK_HOST_URL: EXAMPLE_PACK_HOST_URL, ...process.env, ...env },
     encoding: "utf8",
     stdio: ["ignore", "pipe", "inherit"],
   });
