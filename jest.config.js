@@ -28,6 +28,12 @@ module.exports = {
       displayName: "app",
       preset: "jest-expo",
       testMatch: ["**/*.test.tsx"],
+      moduleNameMapper: {
+        ...common.moduleNameMapper,
+        // Metro bundles these sources. In the CommonJS build, Babel does not recognize the gestures as worklets.
+        "^react-native-gesture-handler$": "react-native-gesture-handler/src",
+        "^react-native-gesture-handler/(ReanimatedSwipeable)$": "react-native-gesture-handler/src/components/$1",
+      },
       resolver: "react-native-worklets/jest/resolver",
       setupFiles: ["react-native-gesture-handler/jestSetup"],
       setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
