@@ -3,7 +3,7 @@ import { basename, join } from "node:path";
 
 import { unzipSync } from "fflate";
 
-import { MANIFEST_FILE_NAME, packIndexEntrySchema } from "@/data/packSchemas";
+import { CATEGORIES, MANIFEST_FILE_NAME, packIndexEntrySchema } from "@/data/packSchemas";
 
 import { readCommittedItems } from "../../../test/readCommittedItems";
 import { createItem } from "../createItem";
@@ -16,9 +16,8 @@ const MIN_ITEM_COUNTS = { numbers: 802, dates: 400, times: 1740, money: 450, pho
 const index = packIndexEntrySchema.array().parse(JSON.parse(readFileSync(join(PACKS_DIRECTORY, "index.json"), "utf8")));
 
 describe("packs/", () => {
-  it("has the generated categories", () => {
-    const expected = ["numbers", "dates", "times", "money", "phone"];
-    expect(index.map((entry) => entry.category)).toEqual(expect.arrayContaining(expected));
+  it("has every category", () => {
+    expect(index.map((entry) => entry.category)).toEqual(CATEGORIES);
   });
 
   it("holds exactly the archives that the index lists", () => {
@@ -28,6 +27,14 @@ describe("packs/", () => {
 
   it("stays within the size budget", () => {
     expect(index.reduce((total, entry) => total + entry.sizeBytes, 0)).toBeLessThanOrEqual(MAX_TOTAL_BYTES);
+  });
+});
+
+describe("conversation clips", () => {
+  it("last 6 to 25 seconds", () => {
+    const durations = readCommittedItems("conversation").map((item) => item.durationMs);
+    expect(Math.min(...durations)).toBeGreaterThanOrEqual(6_000);
+    expect(Math.max(...durations)).toBeLessThanOrEqual(25_000);
   });
 });
 

@@ -159,7 +159,7 @@ export const ADDRESS_SCRIPTS: ConversationScript[] = [
     ],
     slots: {
       houseNumber: { form: "cardinal", values: ["8", "13"] },
-      answer: { form: "digitPairs", values: ["030 23 12 57 86", "089 99 99 84 27"] },
+      answer: { form: "digitPairs", values: ["030 23 12 57 86", "089 99 99 86 27"] },
     },
   },
   {

@@ -163,8 +163,8 @@ export const APPOINTMENT_SCRIPTS: ConversationScript[] = [
       { voice: "male", text: "Ach so, vielen Dank." },
     ],
     slots: {
-      dialed: { form: "digitPairs", values: ["43 67", "28 95"] },
-      answer: { form: "digitPairs", values: ["34 76", "82 59"] },
+      dialed: { form: "digitPairs", values: ["43 67", "29 85"] },
+      answer: { form: "digitPairs", values: ["34 76", "92 58"] },
     },
   },
   {

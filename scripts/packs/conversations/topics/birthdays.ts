@@ -10,7 +10,7 @@ export const BIRTHDAY_SCRIPTS: ConversationScript[] = [
       { voice: "male", text: "Wirklich? Sie sieht viel jünger aus. Grüß sie bitte von mir!" },
     ],
     slots: {
-      answer: { form: "cardinal", values: ["87", "79"] },
+      answer: { form: "cardinal", values: ["86", "79"] },
     },
   },
   {
@@ -67,8 +67,8 @@ export const BIRTHDAY_SCRIPTS: ConversationScript[] = [
       { voice: "male", text: "Gut, das gebe ich dir nach der Mittagspause." },
     ],
     slots: {
-      total: { form: "price", values: ["68,00", "75,00"] },
-      answer: { form: "price", values: ["8,50", "12,50"] },
+      total: { form: "price", values: ["68,00", "72,00"] },
+      answer: { form: "price", values: ["8,50", "14,40"] },
     },
   },
   {

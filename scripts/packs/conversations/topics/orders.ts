@@ -96,7 +96,7 @@ export const ORDER_SCRIPTS: ConversationScript[] = [
     ],
     slots: {
       previous: { form: "cardinal", values: ["120", "180"] },
-      answer: { form: "cardinal", values: ["175", "260"] },
+      answer: { form: "cardinal", values: ["165", "260"] },
     },
   },
   {
@@ -185,7 +185,7 @@ export const ORDER_SCRIPTS: ConversationScript[] = [
     ],
     slots: {
       orderDate: { form: "dativeNumericDate", values: ["02.03.2026", "12.08.2026"] },
-      answer: { form: "dativeNumericDate", values: ["09.03.2028", "24.08.2028"] },
+      answer: { form: "dativeNumericDate", values: ["09.03.2028", "23.08.2028"] },
     },
   },
 ];

@@ -172,7 +172,7 @@ export const PRICE_SCRIPTS: ConversationScript[] = [
     ],
     slots: {
       otherMileage: { form: "cardinal", values: ["42000", "28000"] },
-      answer: { form: "cardinal", values: ["137500", "164300"] },
+      answer: { form: "cardinal", values: ["137500", "163400"] },
     },
   },
   {
