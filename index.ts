@@ -7,6 +7,7 @@ import { observeDeviceState } from "@/platform/deviceState";
 import { createExpoAudioPlayer } from "@/platform/expoAudioPlayer";
 import { expoFileStore } from "@/platform/expoFileStore";
 import { expoHaptics } from "@/platform/expoHaptics";
+import { systemScreenReader } from "@/platform/screenReader";
 import { systemClock } from "@/platform/systemClock";
 import { registerApp } from "@/registerApp";
 import { createHttpPackSource } from "@/services/packSource";
@@ -22,6 +23,7 @@ registerApp({
   packSource: createHttpPackSource({ hostUrl, fetch, fileStore: expoFileStore, deviceState }),
   audioPlayer: createExpoAudioPlayer(),
   haptics: expoHaptics,
+  screenReader: systemScreenReader,
   deviceState,
   clock: systemClock,
   random: Math.random,

@@ -11,6 +11,7 @@ import { openServices } from "@/services/services";
 import { observeBrowserDeviceState } from "./browserDeviceState";
 import { createBrowserFileBackend } from "./browserFileBackend";
 import { createBrowserKeyValueStore } from "./browserKeyValueStore";
+import { createBrowserScreenReader } from "./browserScreenReader";
 import { recordSampleHistory, SAMPLE_HISTORY_SIZE } from "./sampleHistory";
 import { createVirtualFileStore } from "./virtualFileStore";
 
@@ -29,6 +30,7 @@ const dependencies: Dependencies = {
   packSource: createHttpPackSource({ hostUrl, fetch: fetchUncached, fileStore, deviceState }),
   audioPlayer: createExpoAudioPlayer(),
   haptics: { play: () => navigator.vibrate?.(10) },
+  screenReader: createBrowserScreenReader(),
   deviceState,
   clock: systemClock,
   random: Math.random,

@@ -26,6 +26,7 @@ export function createFakes(packs?: ClipItem[][]) {
     isMuted: false,
     fontScale: 1,
   }));
+  const announcements: string[] = [];
   const hapticEffects: HapticEffect[] = [];
 
   const dependencies = {
@@ -34,11 +35,12 @@ export function createFakes(packs?: ClipItem[][]) {
     packSource: createHttpPackSource({ hostUrl: FAKE_HOST_URL, fetch: server.fetch, fileStore, deviceState }),
     audioPlayer: createFakeAudioPlayer(),
     haptics: { play: (effect) => void hapticEffects.push(effect) },
+    screenReader: { announce: (message) => void announcements.push(message) },
     deviceState,
     clock: { getNow: () => new Date(), getMonotonicMs: () => performance.now() },
     random: seedrandom("test"),
     createId: randomUUID,
   } satisfies Dependencies;
 
-  return { ...dependencies, server, fileBackend, hapticEffects };
+  return { ...dependencies, server, fileBackend, hapticEffects, announcements };
 }

@@ -1,4 +1,4 @@
-import { AccessibilityInfo, BackHandler } from "react-native";
+import { BackHandler } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
 type BackListener = Parameters<typeof BackHandler.addEventListener>[1];
@@ -9,7 +9,7 @@ const backListeners = new Set<BackListener>();
 export function installFakeSystem(): void {
   beforeEach(() => {
     setReduceMotion(false);
-    jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mockClear();
+
     jest.spyOn(BackHandler, "addEventListener").mockImplementation((_, listener) => {
       backListeners.add(listener);
       return { remove: () => void backListeners.delete(listener) };
@@ -20,11 +20,6 @@ export function installFakeSystem(): void {
 /** Applies to the components that render afterwards. */
 export function setReduceMotion(isOn: boolean): void {
   jest.mocked(useReducedMotion).mockReturnValue(isOn);
-}
-
-/** Returns what the app has asked a screen reader to say, oldest first. */
-export function listAnnouncements(): string[] {
-  return jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mock.calls.map(([message]) => message);
 }
 
 /** Like Android, calls the newest listener first and stops at the one that handles the event. */

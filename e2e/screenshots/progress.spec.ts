@@ -34,7 +34,10 @@ defineScenario("review", async ({ app, capture }) => {
   await capture("settings-downloads");
   await app.tapButton("Back");
   await app.openTab("Review");
-  await app.getText("Download to review").first().scrollIntoViewIfNeeded();
+  await app
+    .getText(/Download to review/)
+    .first()
+    .scrollIntoViewIfNeeded();
   await capture("review-pack-missing");
 });
 

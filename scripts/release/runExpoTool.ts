@@ -9,10 +9,10 @@ const EXAMPLE_PACK_HOST_URL = "https://packs.example.org";
 export function runExpoTool(
   executable: "expo" | "expo-modules-autolinking",
   args: string[],
-  env: Record<string, string> = {},
+  { cwd = PROJECT_DIRECTORY, env = {} }: { cwd?: string; env?: Record<string, string> } = {},
 ): string {
   return execFileSync("npx", ["--no", "--", executable, ...args], {
-    cwd: PROJECT_DIRECTORY,
+    cwd,
     env: { EXPO_PUBLIC_PACK_HOST_URL: EXAMPLE_PACK_HOST_URL, ...process.env, ...env },
     encoding: "utf8",
     stdio: ["ignore", "pipe", "inherit"],

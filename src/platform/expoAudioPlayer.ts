@@ -23,8 +23,7 @@ export function createExpoAudioPlayer(): AudioPlayer {
   let isAudioModeSet = false;
 
   /** Runs at the first play, because react-native-volume-manager sets its own iOS audio category as it loads. */
-  async function ensureAudioMode() {
-    if (isAudioModeSet) return;
+  async function setAudioMode() {
     await setAudioModeAsync(AUDIO_MODE);
     isAudioModeSet = true;
   }
@@ -61,7 +60,7 @@ export function createExpoAudioPlayer(): AudioPlayer {
         async play(speed) {
           const request = {};
           playRequest = request;
-          await ensureAudioMode();
+          if (!isAudioModeSet) await setAudioMode();
           if (playRequest === request && hasPlayed) await player.seekTo(0, SEEK_TOLERANCE_MS, SEEK_TOLERANCE_MS);
           if (playRequest !== request) return;
           hasPlayed = true;

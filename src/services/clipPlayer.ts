@@ -72,7 +72,8 @@ export function createClipPlayer(dependencies: Pick<Dependencies, "audioPlayer" 
 
   async function startPlayback(request: Playback, speed: number, onStart?: () => void) {
     timeoutTimer = setTimeout(() => endPlayback("failed"), LOAD_TIMEOUT_MS);
-    const loadResult = await request.audio.loadResult;
+    // Without an await, a preloaded clip starts before React renders its question.
+    const loadResult = request.audio.getPlayable() ?? (await request.audio.loadResult);
     if (playback !== request) return;
     if (!loadResult) return endPlayback("failed");
     request.started = { handle: loadResult.handle, timeoutMs: loadResult.durationMs / speed + COMPLETION_GRACE_MS };

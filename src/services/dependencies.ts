@@ -57,6 +57,10 @@ export interface Haptics {
   play(effect: HapticEffect): void;
 }
 
+export interface ScreenReader {
+  announce(message: string): void;
+}
+
 export type DeviceState = { isForeground: boolean; isScreenReaderOn: boolean; isMuted: boolean; fontScale: number };
 
 /** Everything that an entry point hands to the app. */
@@ -66,6 +70,7 @@ export type Dependencies = {
   packSource: PackSource;
   audioPlayer: AudioPlayer;
   haptics: Haptics;
+  screenReader: ScreenReader;
   deviceState: StoreApi<DeviceState>;
   clock: Clock;
   random: RandomSource;

@@ -1,9 +1,13 @@
 import type { AudioEvent, AudioHandle, Dependencies } from "./dependencies";
 
+type PlayableAudio = { handle: AudioHandle; durationMs: number };
+
 export type LoadedAudio = {
   audioPath: string;
   /** Null if the file fails to load or is released first. */
-  loadResult: Promise<{ handle: AudioHandle; durationMs: number } | null>;
+  loadResult: Promise<PlayableAudio | null>;
+  /** Undefined until the file has loaded. */
+  getPlayable(): PlayableAudio | undefined;
   release(): void;
 };
 
@@ -13,12 +17,16 @@ export function loadAudio(
   onEvent: (event: AudioEvent) => void,
 ): LoadedAudio {
   let handle: AudioHandle | undefined;
+  let playable: PlayableAudio | undefined;
   let isReleased = false;
-  let resolveLoad: (result: Awaited<LoadedAudio["loadResult"]>) => void;
+  let resolveLoad: (result: PlayableAudio | null) => void;
   const loadResult: LoadedAudio["loadResult"] = new Promise((resolve) => (resolveLoad = resolve));
 
   function handleEvent(event: AudioEvent) {
-    if (event.type === "loaded" && handle) resolveLoad({ handle, durationMs: event.durationMs });
+    if (event.type === "loaded" && handle) {
+      playable = { handle, durationMs: event.durationMs };
+      resolveLoad(playable);
+    }
     if (event.type === "error") resolveLoad(null);
     onEvent(event);
   }
@@ -33,6 +41,7 @@ export function loadAudio(
   return {
     audioPath,
     loadResult,
+    getPlayable: () => playable,
     release() {
       isReleased = true;
       resolveLoad(null);

@@ -15,7 +15,7 @@ export type Services = Awaited<ReturnType<typeof openServices>>;
 
 /** Creates the services and repairs what a terminated run left behind. Rejects if storage cannot be opened. */
 export async function openServices(dependencies: Dependencies) {
-  const { keyValueStore, packSource, deviceState, haptics, clock, random } = dependencies;
+  const { keyValueStore, packSource, deviceState, screenReader, haptics, clock, random } = dependencies;
   const records = createRecordStore(keyValueStore, clock.getNow);
   const mistakeService = createMistakeService(records, clock);
   const sessionRecorder = createSessionRecorder(records, dependencies);
@@ -30,6 +30,7 @@ export async function openServices(dependencies: Dependencies) {
   return {
     packSource,
     deviceState,
+    screenReader,
     clock,
     random,
     records,

@@ -5,7 +5,7 @@ const ACTION_DURATION_MS = 8000;
 
 export type Toast = {
   message: string;
-  kind: "info" | "problem" | "celebration";
+  kind: "info" | "problem";
   action?: { label: string; onPress: () => void };
 };
 

@@ -4,12 +4,12 @@ import { STREAK_RECORD } from "@/storage/records";
 import { SCHEMA_VERSION, SCHEMA_VERSION_KEY } from "@/storage/schemaVersion";
 
 import { createFakes } from "../createFakes";
-import { listAnnouncements } from "../fakeSystem";
+
 import { recordAnswers } from "../recordHistory";
 import { renderApp, renderWithPacks } from "../renderApp";
 import { startDrill, submitAnswer } from "../runActions";
 import { NUMBER_ITEM } from "../sampleItems";
-import { getButton, getHeading, openTab, pressButton, queryButton } from "../userActions";
+import { getButton, getHeading, openTab, pressButton, queryButton, setDeviceState } from "../userActions";
 
 describe("a failed write", () => {
   const NOTICE = /^Your latest progress isn’t saved yet/;
@@ -30,9 +30,13 @@ describe("a failed write", () => {
   });
 
   test("is announced once, although covered screens hold the notice too", async () => {
-    await answerWithFailingStorage();
+    const app = await renderWithPacks([[NUMBER_ITEM]]);
+    await startDrill("Numbers");
+    await setDeviceState(app, { isScreenReaderOn: true });
+    app.keyValueStore.remainingWriteCount = 0;
+    await submitAnswer("47");
 
-    expect(listAnnouncements().filter((message) => NOTICE.test(message))).toHaveLength(1);
+    expect(app.announcements.filter((message) => NOTICE.test(message))).toHaveLength(1);
   });
 
   test("is completed by Retry", async () => {

@@ -86,7 +86,7 @@ describe("a run", () => {
     typeKeys(getPlayedItem(app).answer);
     await waitMs(QUESTION_LIMIT_MS);
 
-    expect(screen.getByRole("status")).toHaveAccessibleName(/^Your answer is empty/);
+    expect(screen.getByLabelText(/^Your answer/)).toHaveAccessibleName(/^Your answer is empty/);
     expect((await app.readProgress()).attempts).toMatchObject([{ userAnswer: "", correct: false }]);
   });
 

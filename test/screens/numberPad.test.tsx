@@ -6,14 +6,14 @@ import { MAX_ANSWER_LENGTH } from "@/data/answerFormats";
 import { renderWithPacks } from "../renderApp";
 import { startDrill, typeKeys } from "../runActions";
 import { CONVERSATION_ITEM, DATE_ITEM, MONEY_ITEM, NUMBER_ITEM, PHONE_ITEM, TIME_ITEM } from "../sampleItems";
-import { getButton } from "../userActions";
+import { getButton, waitMs } from "../userActions";
 
 async function openPad(item = NUMBER_ITEM) {
   await renderWithPacks([[item]]);
   await startDrill(CATEGORY_NAMES[item.category].english);
 }
 
-const getAnswerField = () => screen.getByRole("status");
+const getAnswerField = () => screen.getByLabelText(/^Your answer/);
 
 test.each([
   ["numbers", [], "Zahl", NUMBER_ITEM],
@@ -46,6 +46,16 @@ test("a second thumb types while the first is still down", async () => {
   fireEvent.press(getButton("4"));
 
   expect(getAnswerField()).toHaveAccessibleName("Your answer: 47");
+});
+
+test("a touch that slid off a key does not swallow a later activation", async () => {
+  await openPad();
+  fireEvent(getButton("4"), "touchStart");
+  fireEvent(getButton("4"), "touchEnd");
+  await waitMs(2000);
+  fireEvent.press(getButton("4"));
+
+  expect(getAnswerField()).toHaveAccessibleName("Your answer: 44");
 });
 
 test("a key that is activated without a touch types once", async () => {

@@ -108,7 +108,7 @@ describe("a mistake whose pack is deleted", () => {
 
   test("stays listed, and downloads the pack when pressed", async () => {
     await openReview(deleteNumbers);
-    await pressButton("47, Download to review");
+    await pressButton(/^47, Missed .*, Download to review$/);
 
     expect(getButton(/^Numbers, 1 clip/)).toBeOnTheScreen();
   });

@@ -2,7 +2,6 @@ import { screen } from "@testing-library/react-native";
 
 import { createItems } from "../createClips";
 import { FAKE_DURATION_MS } from "../fakeAudioPlayer";
-import { listAnnouncements } from "../fakeSystem";
 import { renderWithPacks } from "../renderApp";
 import { getPlayedItem, pressAfterDelay, startDrill, startExam, startReview } from "../runActions";
 import { NUMBER_ITEM } from "../sampleItems";
@@ -33,6 +32,15 @@ test("a clip waits for Play", async () => {
   expect(app.listPlayedItems()).toEqual([NUMBER_ITEM]);
 });
 
+test("the typed answer is announced after each key", async () => {
+  const app = await renderWithScreenReader([NUMBER_ITEM]);
+  await startDrill("Numbers");
+  await pressButton("4");
+  await pressButton("7");
+
+  expect(app.announcements).toEqual(["Question 1 of 1", "4", "47"]);
+});
+
 test("a whole drill announces each verdict and the score", async () => {
   const app = await renderWithScreenReader(createItems(10));
   await startDrill("Numbers");
@@ -41,7 +49,7 @@ test("a whole drill announces each verdict and the score", async () => {
     await pressAfterDelay("Next");
   }
 
-  expect(listAnnouncements().filter((message) => /^(Correct|Wrong|Finished)/.test(message))).toEqual([
+  expect(app.announcements.filter((message) => /^(Correct|Wrong|Finished)/.test(message))).toEqual([
     ...Array(9).fill("Correct"),
     `Wrong. The answer is ${getPlayedItem(app).answer}`,
     "Finished: 9 of 10",
@@ -57,7 +65,7 @@ test("a whole review announces the verdict and then the cleared mistake", async 
   await playAndAnswer(app);
   await pressAfterDelay("Next");
 
-  expect(listAnnouncements().slice(-3)).toEqual(["Correct", "Learned", "Finished: 1 of 1"]);
+  expect(app.announcements.slice(-3)).toEqual(["Correct", "Learned", "Finished: 1 of 1"]);
 });
 
 test("a whole exam announces each question and the score, and no verdict", async () => {
@@ -66,7 +74,7 @@ test("a whole exam announces each question and the score, and no verdict", async
   for (let index = 0; index < 10; index++) await playAndAnswer(app);
 
   expect(getHeading("Bestanden!")).toBeOnTheScreen();
-  expect(listAnnouncements()).toEqual([
+  expect(app.announcements.filter((message) => !/^\d+$/.test(message))).toEqual([
     ...Array.from({ length: 10 }, (_, index) => `Question ${index + 1} of 10`),
     "Finished: 100% 10 of 10",
   ]);
@@ -81,11 +89,11 @@ test("the countdown waits for Play", async () => {
 });
 
 test("the last five seconds are announced once", async () => {
-  await renderWithScreenReader(createItems(2));
+  const app = await renderWithScreenReader(createItems(2));
   await startExam();
   await pressButton("Play");
   await waitMs(FAKE_DURATION_MS + 24_500);
   for (let second = 0; second < 4; second++) await waitMs(1000);
 
-  expect(listAnnouncements()).toEqual(["Question 1 of 2", "5 seconds left"]);
+  expect(app.announcements).toEqual(["Question 1 of 2", "5 seconds left"]);
 });

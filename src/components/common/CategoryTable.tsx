@@ -47,7 +47,9 @@ export function CategoryTable({ tallies }: Props) {
                   </AppText>
                 </View>
               </View>
-              <ProgressBar label={`${name} accuracy`} fraction={accuracy / 100} color={fill} trackColor={tint} />
+              <View aria-hidden>
+                <ProgressBar label={`${name} accuracy`} fraction={accuracy / 100} color={fill} trackColor={tint} />
+              </View>
             </View>
           );
         })}

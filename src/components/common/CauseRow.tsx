@@ -1,5 +1,5 @@
 import { useAppNavigation } from "@/components/navigation/routes";
-import { ERROR_CAUSE_LABELS } from "@/data/errorExplanation";
+import { ERROR_CAUSE_LABELS } from "@/data/errorLabels";
 import type { ErrorCause } from "@/data/errorTypes";
 import { useColors } from "@/theme/useColors";
 

@@ -61,6 +61,8 @@ export function ScreenScroll({ bottomInset = 0, children }: { bottomInset?: numb
   return (
     <ScrollView
       tabIndex={0}
+      // Otherwise the first tap in a sheet with a text field only closes the keyboard.
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={[SCREEN_CONTENT_STYLE, { gap: GRID_GAP, paddingBottom: SCREEN_MARGIN + bottomInset }]}
     >
       {children}

@@ -11,7 +11,7 @@ import { FADE_IN_UP, useMotion } from "@/theme/motion";
 import { useColors } from "@/theme/useColors";
 
 import { AppText } from "./AppText";
-import { Confetti } from "./Confetti";
+
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
@@ -25,7 +25,7 @@ export function ToastHost({ position }: Props) {
   const isFocused = useIsFocused();
   const toast = useStore(toasts.state, (state) => (isFocused ? state.toast : null));
   const entrance = useMotion(FADE_IN_UP);
-  useAnnouncement(toast?.message ?? null);
+  useAnnouncement(toast && toast.message + (toast.action ? `. ${toast.action.label} is available` : ""));
   if (!toast) return null;
 
   const { message, kind, action } = toast;
@@ -56,7 +56,6 @@ export function ToastHost({ position }: Props) {
             </AppText>
           </Touchable>
         )}
-        {kind === "celebration" && <Confetti />}
       </Animated.View>
     </View>
   );

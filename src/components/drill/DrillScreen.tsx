@@ -1,29 +1,23 @@
 import { useState } from "react";
 import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 
 import { CATEGORY_NAMES } from "@/components/common/categoryNames";
-import { SegmentedControl } from "@/components/common/SegmentedControl";
 import type { StackScreenProps } from "@/components/navigation/routes";
 import { AnswerForm } from "@/components/question/AnswerForm";
 import { NothingPlayable } from "@/components/question/NothingPlayable";
-import { usePadMetrics } from "@/components/question/padMetrics";
-import { PlayButton } from "@/components/question/PlayButton";
-import { PlayerControls } from "@/components/question/PlayerControls";
-import { PlayerScreen, PlayerSheet } from "@/components/question/PlayerScreen";
-import { ERROR_CAUSE_LABELS } from "@/data/errorExplanation";
-import { getAnswerFormat } from "@/data/packSchemas";
-import { SPEEDS } from "@/data/settings";
+import { PlayerScreen } from "@/components/question/PlayerScreen";
+import type { DrillState } from "@/data/drillState";
+import { ERROR_CAUSE_LABELS } from "@/data/errorLabels";
 import { useStopClipOnBlur } from "@/hooks/useClipPreview";
-import { useIsClipPlaying } from "@/hooks/useIsClipPlaying";
 import { useDrill } from "@/hooks/useRun";
-import { useServices } from "@/hooks/useServices";
 import type { DrillRun } from "@/services/drillRun";
 import type { DrillRequest } from "@/services/runPlanning";
-import { ON_PLAYER_COLORS, type Palette } from "@/theme/colors";
+import type { Colors, Palette } from "@/theme/colors";
 import { useColors } from "@/theme/useColors";
-import { formatSpeed } from "@/utils/formatting";
 
-import { FeedbackPanel } from "./FeedbackPanel";
+import { DrillControls } from "./DrillControls";
+import { DrillSheet } from "./DrillSheet";
 import { SessionSummary } from "./SessionSummary";
 
 type SessionProps = { request: DrillRequest; onRestart: () => void };
@@ -33,6 +27,21 @@ function getTitle(request: DrillRequest): string {
   return request.type === "category"
     ? CATEGORY_NAMES[request.category].english
     : ERROR_CAUSE_LABELS[request.cause].title;
+}
+
+function getSessionPalette(request: DrillRequest, colors: Colors): Palette {
+  return request.type === "category" ? colors.categories[request.category] : colors.brand;
+}
+
+/** Equal for a question and its feedback, so that Check renders only the sheet. */
+function selectView({ phase, answers, queue }: DrillState) {
+  if (phase.type === "finished" || phase.type === "unplayable") return { type: phase.type };
+  return {
+    type: "item" as const,
+    item: phase.clip.item,
+    number: answers.length + Number(phase.type === "question"),
+    count: answers.length + queue.remaining.length,
+  };
 }
 
 export function DrillScreen({ route }: StackScreenProps<"Drill">) {
@@ -50,84 +59,41 @@ export function DrillScreen({ route }: StackScreenProps<"Drill">) {
 function DrillSession({ request, onRestart }: SessionProps) {
   const colors = useColors();
   const run = useDrill(request);
-  const palette = request.type === "category" ? colors.categories[request.category] : colors.brand;
-  if (!run) return <PlayerScreen palette={palette} title={getTitle(request)} />;
-  return <RunningDrill run={run} request={request} sessionPalette={palette} onRestart={onRestart} />;
+  if (!run) return <PlayerScreen palette={getSessionPalette(request, colors)} title={getTitle(request)} />;
+  return <RunningDrill run={run} request={request} onRestart={onRestart} />;
 }
 
-function RunningDrill({
-  run,
-  request,
-  sessionPalette,
-  onRestart,
-}: SessionProps & { run: DrillRun; sessionPalette: Palette }) {
+function RunningDrill({ run, request, onRestart }: SessionProps & { run: DrillRun }) {
   const colors = useColors();
-  const { sheetHeight } = usePadMetrics();
-  const state = useStore(run.state);
-  const { phase, answers, queue, speed, outcomes } = state;
+  const view = useStore(run.state, useShallow(selectView));
   const title = getTitle(request);
 
-  if (phase.type === "unplayable") {
+  if (view.type === "unplayable") {
     return (
       <NothingPlayable title={title} categories={request.type === "category" ? [request.category] : run.categories} />
     );
   }
-  if (phase.type === "finished") {
+  if (view.type !== "item") {
     return (
       <SessionSummary
+        run={run}
         title={title}
-        palette={sessionPalette}
-        state={state}
+        palette={getSessionPalette(request, colors)}
         isReview={request.type === "review"}
         onRestart={onRestart}
       />
     );
   }
 
-  const { item } = phase.clip;
+  const { item, number, count } = view;
   const palette = colors.categories[item.category];
-  const position = {
-    number: answers.length + Number(phase.type === "question"),
-    count: answers.length + queue.remaining.length,
-  };
-  const { shade, text } = ON_PLAYER_COLORS;
-
   return (
-    <PlayerScreen palette={palette} title={title} position={position}>
-      <PlayerControls
-        promptText={item.promptText}
-        replay={{ label: "Replay", onPress: run.play }}
-        center={<PlayToggle color={palette.player} onPlay={run.play} />}
-        footer={
-          <SegmentedControl
-            label="Speed"
-            values={SPEEDS}
-            selectedValue={speed}
-            onSelect={run.setSpeed}
-            formatValue={formatSpeed}
-            appearance={{ track: shade, text, selection: text, selectedText: palette.player, radius: 22 }}
-          />
-        }
+    <PlayerScreen palette={palette} title={title} position={{ number, count }}>
+      <DrillControls run={run} playerColor={palette.player} promptText={item.promptText} />
+      <DrillSheet
+        run={run}
+        answerForm={<AnswerForm item={item} tone={palette} onSubmit={run.submitAnswer} canShowAnswer />}
       />
-      <PlayerSheet contentHeight={sheetHeight}>
-        {phase.type === "question" ? (
-          <AnswerForm
-            key={item.id}
-            format={getAnswerFormat(item)}
-            tone={palette}
-            onSubmit={run.submitAnswer}
-            canShowAnswer
-          />
-        ) : (
-          <FeedbackPanel answer={phase.answer} outcome={outcomes[item.id]} onNext={run.advance} />
-        )}
-      </PlayerSheet>
     </PlayerScreen>
   );
-}
-
-function PlayToggle({ color, onPlay }: { color: string; onPlay: () => void }) {
-  const { clipPlayer } = useServices();
-  const isPlaying = useIsClipPlaying();
-  return <PlayButton color={color} isPlaying={isPlaying} onPress={isPlaying ? clipPlayer.stop : onPlay} />;
 }

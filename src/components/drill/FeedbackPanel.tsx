@@ -1,41 +1,42 @@
+import { useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
+import { useStore } from "zustand";
 
 import { AppText } from "@/components/common/AppText";
 import { Button } from "@/components/common/Button";
 import { Chip } from "@/components/common/Chip";
 import { Confetti } from "@/components/common/Confetti";
 import { Icon } from "@/components/common/Icon";
-import { DigitTiles, highlightDigits, measureColumns } from "@/components/feedback/DigitTiles";
-import { Transcript } from "@/components/feedback/Transcript";
+import { CorrectAnswerDetails } from "@/components/feedback/CorrectAnswerDetails";
 import { WrongAnswerDetails } from "@/components/feedback/WrongAnswerDetails";
 import { SheetScroll } from "@/components/question/SheetScroll";
-import { findMatchingAnswer, listAcceptedAnswers } from "@/data/answers";
 import type { AnsweredItem } from "@/data/progressSchemas";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useDoubleTapGuard } from "@/hooks/useDoubleTapGuard";
 import { useLayout } from "@/hooks/useLayout";
+import type { DrillRun } from "@/services/drillRun";
 import type { AttemptOutcome } from "@/services/sessionRecorder";
-
 import { FADE_IN_UP, useMotion } from "@/theme/motion";
 import { useColors } from "@/theme/useColors";
 
-type Props = { answer: AnsweredItem; outcome: AttemptOutcome | undefined; onNext: () => void };
+type Props = { run: DrillRun; answer: AnsweredItem };
 
 function describeAchievement(outcome: AttemptOutcome | undefined): string | null {
   if (outcome?.isMistakeCleared) return "Learned";
   return outcome?.isGoalReached ? "Goal met" : null;
 }
 
-export function FeedbackPanel({ answer, outcome, onNext }: Props) {
+export function FeedbackPanel({ run, answer }: Props) {
   const colors = useColors();
-  const { contentWidth, isCompact } = useLayout();
-  const entrance = useMotion(FADE_IN_UP);
-  const handleNext = useDoubleTapGuard(onNext);
+  const { isCompact } = useLayout();
+  const handleNext = useDoubleTapGuard(run.advance);
+  // The verdict paints first; the details take longer to render and fade in anyway.
+  const areDetailsShown = useDeferredValue(true, false);
   const { item, userAnswer, correct } = answer;
+  const achievement = useStore(run.state, ({ outcomes }) => describeAchievement(outcomes[item.id]));
   const tone = correct ? colors.correct : colors.wrong;
   const wrongVerdict = userAnswer === "" ? "Die Lösung" : "Nicht ganz";
-  const achievement = describeAchievement(outcome);
   useAnnouncement(correct ? "Correct" : `Wrong. The answer is ${item.answer}`);
   useAnnouncement(achievement);
 
@@ -60,38 +61,24 @@ export function FeedbackPanel({ answer, outcome, onNext }: Props) {
           </View>
         )}
       </View>
-      <SheetScroll>
-        <Animated.View style={[styles.details, correct && styles.correctDetails, entrance]}>
-          {correct ? (
-            <CorrectAnswerDetails answer={answer} width={contentWidth} />
-          ) : (
-            <WrongAnswerDetails item={item} userAnswer={userAnswer} width={contentWidth} />
-          )}
-        </Animated.View>
-      </SheetScroll>
-      <Button label="Next" tone={tone} onPress={handleNext} />
+      {areDetailsShown && <FeedbackDetails {...answer} />}
+      <View style={styles.next}>
+        <Button label="Next" tone={tone} onPress={handleNext} />
+      </View>
     </>
   );
 }
 
-function CorrectAnswerDetails({ answer: { item, userAnswer }, width }: { answer: AnsweredItem; width: number }) {
-  const colors = useColors();
-  const matchingAnswer = findMatchingAnswer(item, userAnswer) ?? item.answer;
-  const alternatives = listAcceptedAnswers(item).filter((accepted) => accepted !== matchingAnswer);
-  const cells = highlightDigits(matchingAnswer);
-  const columns = measureColumns([cells], width, item.category === "conversation" ? 40 : 54);
+function FeedbackDetails({ item, userAnswer, correct }: AnsweredItem) {
+  const { contentWidth } = useLayout();
+  const entrance = useMotion(FADE_IN_UP);
+  const Details = correct ? CorrectAnswerDetails : WrongAnswerDetails;
   return (
-    <>
-      <View accessible role="img" aria-label={`Answer: ${matchingAnswer}`} style={styles.centered}>
-        <DigitTiles cells={cells} columns={columns} mismatchTone={colors.correct} />
-      </View>
-      <Transcript item={item} isCentered />
-      {alternatives.length > 0 && (
-        <AppText isSecondary isCentered>
-          {alternatives.join(" or ")} is right too
-        </AppText>
-      )}
-    </>
+    <SheetScroll>
+      <Animated.View testID="feedback-details" style={[styles.details, correct && styles.correctDetails, entrance]}>
+        <Details item={item} userAnswer={userAnswer} width={contentWidth} />
+      </Animated.View>
+    </SheetScroll>
   );
 }
 
@@ -101,5 +88,5 @@ const styles = StyleSheet.create({
   verdictText: { flex: 1, fontSize: 26, lineHeight: 32 },
   details: { flexGrow: 1, gap: 11 },
   correctDetails: { justifyContent: "center", gap: 14, paddingBottom: 16 },
-  centered: { alignItems: "center" },
+  next: { marginTop: "auto" },
 });

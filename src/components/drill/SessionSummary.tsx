@@ -1,5 +1,6 @@
 import { Fragment } from "react";
 import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
 
 import { AppText } from "@/components/common/AppText";
 import { Button } from "@/components/common/Button";
@@ -15,7 +16,7 @@ import { useDoubleTapGuard } from "@/hooks/useDoubleTapGuard";
 import { useLayout } from "@/hooks/useLayout";
 import { useInstalledCategories } from "@/hooks/usePacks";
 import { useOpenMistakes, useProgress } from "@/hooks/useProgress";
-import type { DrillRunState } from "@/services/drillRun";
+import type { DrillRun } from "@/services/drillRun";
 import { ON_PLAYER_COLORS, type Palette } from "@/theme/colors";
 import { SCREEN_MARGIN } from "@/theme/metrics";
 import { useColors } from "@/theme/useColors";
@@ -23,7 +24,7 @@ import { formatDuration } from "@/utils/formatting";
 
 import { MissedItemRow } from "./MissedItemRow";
 
-type Props = { title: string; palette: Palette; state: DrillRunState; isReview: boolean; onRestart: () => void };
+type Props = { run: DrillRun; title: string; palette: Palette; isReview: boolean; onRestart: () => void };
 
 function getVerdict(score: number): string {
   if (score === 100) return "Perfekt!";
@@ -31,13 +32,8 @@ function getVerdict(score: number): string {
   return score >= 40 ? "Weiter so!" : "Dranbleiben!";
 }
 
-export function SessionSummary({
-  title,
-  palette,
-  state: { answers, outcomes, durationMs },
-  isReview,
-  onRestart,
-}: Props) {
+export function SessionSummary({ run, title, palette, isReview, onRestart }: Props) {
+  const { answers, outcomes, durationMs } = useStore(run.state);
   const colors = useColors();
   const { isCompact } = useLayout();
   const streak = useProgress()?.currentStreak;

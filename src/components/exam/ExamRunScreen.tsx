@@ -11,8 +11,7 @@ import { usePadMetrics } from "@/components/question/padMetrics";
 import { PlayButton } from "@/components/question/PlayButton";
 import { PlayerControls } from "@/components/question/PlayerControls";
 import { PlayerScreen, PlayerSheet } from "@/components/question/PlayerScreen";
-import { getAnswerFormat } from "@/data/packSchemas";
-import { useAnnouncement } from "@/hooks/useAnnouncement";
+
 import { useInstalledCategories } from "@/hooks/usePacks";
 import { useExam } from "@/hooks/useRun";
 import type { ExamRun } from "@/services/examRun";
@@ -35,7 +34,6 @@ function RunningExam({ run }: { run: ExamRun }) {
   const installedCategories = useInstalledCategories();
   const { phase, answers, queue, options, isResultSaved } = useStore(run.state);
   const position = { number: answers.length + 1, count: answers.length + queue.remaining.length };
-  useAnnouncement(phase.type === "question" ? `Question ${position.number} of ${position.count}` : null);
 
   useEffect(() => {
     if (isResultSaved) navigation.replace("ExamResult", { sessionId: run.sessionId });
@@ -64,12 +62,7 @@ function RunningExam({ run }: { run: ExamRun }) {
         }
       />
       <PlayerSheet contentHeight={sheetHeight}>
-        <AnswerForm
-          key={item.id}
-          format={getAnswerFormat(item)}
-          tone={exam}
-          onSubmit={(userAnswer) => run.submitAnswer(item.id, userAnswer)}
-        />
+        <AnswerForm item={item} tone={exam} onSubmit={(userAnswer) => run.submitAnswer(item.id, userAnswer)} />
       </PlayerSheet>
       <AbandonGuard />
     </PlayerScreen>

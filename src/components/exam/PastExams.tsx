@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { View } from "react-native";
 
 import { AppText } from "@/components/common/AppText";
 import { ListCard } from "@/components/common/Card";
@@ -39,18 +40,20 @@ export function PastExams({ onOpen, excludedSessionId }: Props) {
               label={`${day}, ${verdict} with ${score}%, ${conditions}`}
               onPress={() => onOpen(session.id)}
               trailing={
-                <ProgressRing
-                  label={`${score}%`}
-                  fraction={score / 100}
-                  size={48}
-                  strokeWidth={4}
-                  color={(isPassed ? colors.correct : colors.wrong).fill}
-                  trackColor={colors.divider}
-                >
-                  <AppText variant="caption" maxFontSizeMultiplier={1}>
-                    {score}%
-                  </AppText>
-                </ProgressRing>
+                <View aria-hidden>
+                  <ProgressRing
+                    label={`${score}%`}
+                    fraction={score / 100}
+                    size={48}
+                    strokeWidth={4}
+                    color={(isPassed ? colors.correct : colors.wrong).fill}
+                    trackColor={colors.divider}
+                  >
+                    <AppText variant="caption" maxFontSizeMultiplier={1}>
+                      {score}%
+                    </AppText>
+                  </ProgressRing>
+                </View>
               }
             />
           );

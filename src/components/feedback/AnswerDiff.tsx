@@ -69,7 +69,7 @@ function DiffRow({
   return (
     <View
       accessible
-      role="img"
+      role="group"
       aria-label={`${label}: ${value}`}
       style={isStacked ? styles.stackedRow : styles.inlineRow}
     >

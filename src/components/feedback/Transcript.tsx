@@ -40,15 +40,18 @@ type WordProps = { tone: Tone; wordStyle?: TextStyle; isCentered?: boolean };
 
 function AnnotatedLine({ line, ...wordProps }: WordProps & { line: string }) {
   const { wordStyle, isCentered } = wordProps;
+  const words = splitTranscriptLine(line);
+  const valueList = words.flat().flatMap(({ text, value }) => (value === null ? [] : `${text} ${value}`));
   return (
     <View
       accessible
-      role="img"
+      role="group"
       aria-label={line}
+      accessibilityHint={valueList.join(", ")}
       accessibilityLanguage="de-DE"
       style={[styles.wrappingRow, { columnGap: wordStyle ? 8 : 4 }, isCentered && styles.centered]}
     >
-      {splitTranscriptLine(line).map((parts, index) =>
+      {words.map((parts, index) =>
         parts.some(({ value }) => value !== null) ? (
           <NumberWord key={index} parts={parts} {...wordProps} />
         ) : (

@@ -36,7 +36,9 @@ export function ExampleRow({ example: { german, answer }, category, itemId }: Pr
       style={styles.row}
     >
       <View style={styles.text}>
-        <AppText variant="strong">{insertBreakPoints(german)}</AppText>
+        <AppText variant="strong" android_hyphenationFrequency="normal">
+          {insertBreakPoints(german)}
+        </AppText>
         <AppText variant="strong" color={tone.text}>
           {answer}
         </AppText>

@@ -1,4 +1,4 @@
-import { type BottomTabNavigationOptions, createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -25,12 +25,9 @@ const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
 const TAB_BAR_HEIGHT = 56;
 const MAX_BADGE_COUNT = 99;
 
-function getBadgeOptions(mistakeCount: number): BottomTabNavigationOptions {
-  if (mistakeCount === 0) return {};
-  return {
-    tabBarBadge: mistakeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : mistakeCount,
-    tabBarAccessibilityLabel: `Review, ${formatCount(mistakeCount, "open mistake")}`,
-  };
+function formatBadge(mistakeCount: number): string | undefined {
+  if (mistakeCount === 0) return undefined;
+  return mistakeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(mistakeCount);
 }
 
 export function TabNavigator() {
@@ -42,7 +39,7 @@ export function TabNavigator() {
       screenOptions={({ route }) => ({
         headerShown: false,
         tabBarIcon: ({ color }) => <Icon name={TAB_ICONS[route.name]} size={20} color={color} />,
-        tabBarAccessibilityLabel: route.name,
+
         tabBarActiveTintColor: colors.brand.text,
         tabBarInactiveTintColor: colors.secondaryText,
         // The bar has a fixed height; iOS shows a tab enlarged on a long press instead.
@@ -54,7 +51,15 @@ export function TabNavigator() {
       })}
     >
       <Tabs.Screen name="Practice" component={PracticeScreen} />
-      <Tabs.Screen name="Review" component={ReviewScreen} options={getBadgeOptions(mistakeCount)} />
+      <Tabs.Screen
+        name="Review"
+        component={ReviewScreen}
+        options={{
+          tabBarBadge: formatBadge(mistakeCount),
+          tabBarAccessibilityLabel:
+            mistakeCount > 0 ? `Review, ${formatCount(mistakeCount, "open mistake")}` : undefined,
+        }}
+      />
       <Tabs.Screen name="Exam" component={ExamSetupScreen} />
       <Tabs.Screen name="Stats" component={StatsScreen} />
     </Tabs.Navigator>

@@ -14,7 +14,7 @@ import { GradientCard } from "./GradientCard";
 type Props = { progress: Progress; dailyGoal: number };
 
 const WEEKDAY_INITIALS = "MTWTFSS";
-const { text, track, highlight, onHighlight } = ON_PLAYER_COLORS;
+const { text, track, shade, highlight, onHighlight } = ON_PLAYER_COLORS;
 
 export function StreakCard({ progress: { today, currentStreak, days }, dailyGoal }: Props) {
   const { isNarrow } = useLayout();
@@ -49,7 +49,7 @@ export function StreakCard({ progress: { today, currentStreak, days }, dailyGoal
                 key={localDate}
                 style={[
                   styles.day,
-                  { width: daySize, height: daySize, backgroundColor: isActive ? highlight : track },
+                  { width: daySize, height: daySize, backgroundColor: isActive ? highlight : shade },
                   localDate === today && !isActive && styles.today,
                 ]}
               >

@@ -1,14 +1,16 @@
 import { StyleSheet, View } from "react-native";
+import { type StoreApi, useStore } from "zustand";
 
 import { AppText } from "@/components/common/AppText";
 import { Touchable } from "@/components/common/Touchable";
 import type { AnswerFormat } from "@/data/answerFormats";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useLayout } from "@/hooks/useLayout";
 import { MIN_TOUCH_SIZE } from "@/theme/metrics";
 
 import { usePadMetrics } from "./padMetrics";
 
-type Props = { format: AnswerFormat; text: string; accentColor: string; onShowAnswer?: () => void };
+type Props = { format: AnswerFormat; typedText: StoreApi<string>; accentColor: string; onShowAnswer?: () => void };
 
 const FORMAT_HINTS: Record<AnswerFormat, { text: string; spokenText: string }> = {
   number: { text: "Zahl", spokenText: "a number" },
@@ -22,43 +24,17 @@ const FORMAT_HINTS: Record<AnswerFormat, { text: string; spokenText: string }> =
 const DIGIT_WIDTH = 0.64;
 
 /** Plain text, not a TextInput, so that the system keyboard never opens. */
-export function AnswerField({ format, text, accentColor, onShowAnswer }: Props) {
-  const { contentWidth, isCompact } = useLayout();
+export function AnswerField({ onShowAnswer, ...textProps }: Props) {
   const { fieldHeight } = usePadMetrics();
-  const hint = FORMAT_HINTS[format];
-  const lineHeight = isCompact ? 36 : 48;
-  const font = {
-    lineHeight,
-    fontSize: Math.min(isCompact ? 30 : 40, contentWidth / (DIGIT_WIDTH * (text.length + 2))),
-  };
-
   return (
     <View style={[styles.field, { height: fieldHeight }]}>
-      <View
-        accessible
-        role="status"
-        aria-live="polite"
-        aria-label={text === "" ? `Your answer is empty. Type ${hint.spokenText}.` : `Your answer: ${text}`}
-        style={styles.value}
-      >
-        <View style={[styles.line, { height: lineHeight }]}>
-          <AppText testID="answer" variant="display" style={font}>
-            {text.replaceAll(" ", "\u00a0")}
-          </AppText>
-          <View style={[styles.caret, { height: lineHeight - 12, backgroundColor: accentColor }]} />
-          {format === "money" && (
-            <AppText variant="display" isSecondary style={font}>
-              €
-            </AppText>
-          )}
-        </View>
-        <AppText variant="detail" isSecondary maxFontSizeMultiplier={1.1} style={styles.hint}>
-          {hint.text}
-        </AppText>
-      </View>
+      <TypedText {...textProps} />
+      <AppText variant="detail" isSecondary isCentered maxFontSizeMultiplier={1.1} style={styles.hint}>
+        {FORMAT_HINTS[textProps.format].text}
+      </AppText>
       {onShowAnswer && (
         <Touchable label="Show answer" onPress={onShowAnswer} style={styles.showAnswer}>
-          <AppText variant="chip" color={accentColor} maxFontSizeMultiplier={1.1}>
+          <AppText variant="chip" color={textProps.accentColor} maxFontSizeMultiplier={1.1}>
             Show answer
           </AppText>
         </Touchable>
@@ -67,12 +43,34 @@ export function AnswerField({ format, text, accentColor, onShowAnswer }: Props) 
   );
 }
 
+function TypedText({ format, typedText, accentColor }: Omit<Props, "onShowAnswer">) {
+  const { contentWidth, isCompact } = useLayout();
+  const text = useStore(typedText);
+  useAnnouncement(text);
+  const lineHeight = isCompact ? 36 : 48;
+  const fontSize = Math.min(isCompact ? 30 : 40, contentWidth / (DIGIT_WIDTH * (text.length + 2)));
+  const label = text === "" ? `Your answer is empty. Type ${FORMAT_HINTS[format].spokenText}.` : `Your answer: ${text}`;
+
+  return (
+    <View accessible role="group" aria-label={label} style={[styles.line, { height: lineHeight }]}>
+      <AppText testID="answer" variant="display" style={{ fontSize, lineHeight }}>
+        {text.replaceAll(" ", "\u00a0")}
+      </AppText>
+      <View style={[styles.caret, { height: lineHeight - 12, backgroundColor: accentColor }]} />
+      {format === "money" && (
+        <AppText variant="display" isSecondary style={{ fontSize, lineHeight }}>
+          €
+        </AppText>
+      )}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   field: { justifyContent: "flex-end" },
-  value: { alignItems: "center", paddingBottom: 6 },
-  line: { flexDirection: "row", alignItems: "center", gap: 3 },
+  line: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: 3 },
   caret: { width: 3, borderRadius: 2 },
-  hint: { letterSpacing: 0.6 },
+  hint: { letterSpacing: 0.6, marginBottom: 6 },
   showAnswer: {
     position: "absolute",
     right: 0,

@@ -1,8 +1,9 @@
-import { useCallback, useState } from "react";
+import { useCallback, useLayoutEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { createStore, type StoreApi, useStore } from "zustand";
 
 import { Button } from "@/components/common/Button";
-import type { AnswerFormat } from "@/data/answerFormats";
+import { type ClipItem, getAnswerFormat } from "@/data/packSchemas";
 import { applyPadKey, type PadKey } from "@/data/padInput";
 import { useServices } from "@/hooks/useServices";
 import type { Tone } from "@/theme/colors";
@@ -10,35 +11,46 @@ import type { Tone } from "@/theme/colors";
 import { AnswerField } from "./AnswerField";
 import { NumberPad } from "./NumberPad";
 
-type Props = { format: AnswerFormat; tone: Tone; onSubmit: (userAnswer: string) => void; canShowAnswer?: boolean };
+type Props = { item: ClipItem; tone: Tone; onSubmit: (userAnswer: string) => void; canShowAnswer?: boolean };
 
-/** Holds the typed text, so that a key press renders nothing above it. Give each question its own `key`. */
-export function AnswerForm({ format, tone, onSubmit, canShowAnswer }: Props) {
+export function AnswerForm({ item, tone, onSubmit, canShowAnswer }: Props) {
   const { playHaptic } = useServices();
-  const [text, setText] = useState("");
+  const format = getAnswerFormat(item);
+  // A store instead of state, so that a key press renders only the typed text.
+  const [typedText] = useState(() => createStore(() => ""));
+  useLayoutEffect(() => typedText.setState(""), [typedText, item]);
 
   const handleKey = useCallback(
     (key: PadKey) => {
+      typedText.setState((text) => applyPadKey(format, text, key));
       playHaptic("tick");
-      setText((previous) => applyPadKey(format, previous, key));
     },
-    [format, playHaptic],
+    [typedText, format, playHaptic],
   );
 
   return (
     <>
       <AnswerField
         format={format}
-        text={text}
+        typedText={typedText}
         accentColor={tone.text}
         onShowAnswer={canShowAnswer ? () => onSubmit("") : undefined}
       />
       <NumberPad format={format} onKey={handleKey} />
       <View style={styles.check}>
-        <Button label="Check" tone={tone} disabled={text === ""} onPress={() => onSubmit(text)} />
+        <CheckButton typedText={typedText} tone={tone} onSubmit={onSubmit} />
       </View>
     </>
   );
+}
+
+function CheckButton({
+  typedText,
+  tone,
+  onSubmit,
+}: Pick<Props, "tone" | "onSubmit"> & { typedText: StoreApi<string> }) {
+  const isEmpty = useStore(typedText, (text) => text === "");
+  return <Button label="Check" tone={tone} disabled={isEmpty} onPress={() => onSubmit(typedText.getState())} />;
 }
 
 const styles = StyleSheet.create({

@@ -6,6 +6,7 @@ import { Icon } from "@/components/common/Icon";
 import { Touchable } from "@/components/common/Touchable";
 import { type AnswerFormat, SEPARATORS } from "@/data/answerFormats";
 import type { PadKey } from "@/data/padInput";
+import { useServices } from "@/hooks/useServices";
 import { CONTROL_RADIUS } from "@/theme/metrics";
 import { FONTS } from "@/theme/typography";
 import { useColors } from "@/theme/useColors";
@@ -22,6 +23,9 @@ const KEY_LABELS: Partial<Record<PadKey, string>> = {
   backspace: "Backspace",
 };
 const CLEAR_ACTIONS = [{ name: "longpress", label: "Clear answer" }];
+
+/** The onPress of a touch arrives at most this long after its end, if at all. */
+const MAX_PRESS_DELAY_MS = 1000;
 
 export const NumberPad = memo(function NumberPad({ format, onKey }: Props) {
   const { keyHeight, gap } = usePadMetrics();
@@ -41,25 +45,32 @@ export const NumberPad = memo(function NumberPad({ format, onKey }: Props) {
 
 function Key({ padKey, onKey }: { padKey: PadKey; onKey: Props["onKey"] }) {
   const colors = useColors();
-  const wasTouchHandled = useRef(false);
+  const { clock } = useServices();
+  const ignorePressUntilMs = useRef(0);
   const isDigit = /^\d$/.test(padKey);
   const clearAnswer = () => onKey("clear");
 
   // A touch types at once, even while the other thumb is still down. A screen reader sends only onPress.
   function handleTouchStart() {
-    wasTouchHandled.current = true;
+    ignorePressUntilMs.current = Infinity;
     onKey(padKey);
   }
 
+  function handleTouchEnd() {
+    ignorePressUntilMs.current = clock.getMonotonicMs() + MAX_PRESS_DELAY_MS;
+  }
+
   function handlePress() {
-    if (!wasTouchHandled.current) onKey(padKey);
-    wasTouchHandled.current = false;
+    if (clock.getMonotonicMs() >= ignorePressUntilMs.current) onKey(padKey);
+    ignorePressUntilMs.current = 0;
   }
 
   return (
     <Touchable
       label={KEY_LABELS[padKey] ?? padKey}
       onTouchStart={handleTouchStart}
+      onTouchEnd={handleTouchEnd}
+      onTouchCancel={handleTouchEnd}
       onPress={handlePress}
       {...(padKey === "backspace" && {
         onLongPress: clearAnswer,

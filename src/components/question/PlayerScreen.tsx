@@ -9,6 +9,7 @@ import { ProgressBar } from "@/components/common/ProgressBar";
 import { StorageNotice } from "@/components/common/StorageNotice";
 import { ToastHost } from "@/components/common/ToastHost";
 import { useAppNavigation } from "@/components/navigation/routes";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useLayout } from "@/hooks/useLayout";
 import { ON_PLAYER_COLORS, type Palette } from "@/theme/colors";
 import { CENTERED_COLUMN, SCREEN_MARGIN, SHEET_RADIUS } from "@/theme/metrics";
@@ -23,6 +24,8 @@ const { text, track } = ON_PLAYER_COLORS;
 export function PlayerScreen({ palette, title, position, children }: Props) {
   const navigation = useAppNavigation();
   const { top } = useSafeAreaInsets();
+  const positionText = position && `Question ${position.number} of ${position.count}`;
+  useAnnouncement(positionText ?? null);
   return (
     <View style={[styles.screen, { backgroundColor: palette.player, paddingTop: top }]}>
       <FocusedStatusBar barStyle="light" />
@@ -47,10 +50,10 @@ export function PlayerScreen({ palette, title, position, children }: Props) {
           </AppText>
         </View>
       )}
-      {position && (
+      {position && positionText && (
         <View style={styles.progress}>
           <ProgressBar
-            label={`Question ${position.number} of ${position.count}`}
+            label={positionText}
             fraction={position.number / position.count}
             color={text}
             trackColor={track}

@@ -62,7 +62,8 @@ export const MistakeRow = memo(function MistakeRow({ mistake, today, isPackInsta
         ),
       }
     : {
-        detail: "Download to review",
+        detail: `${history}\nDownload to review`,
+        label: `${title}, ${history}, Download to review`,
         onPress: downloadMissingPack,
         trailing: <Icon name="download" size={17} color={tone.text} />,
       };

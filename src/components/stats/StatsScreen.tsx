@@ -7,7 +7,7 @@ import { FigureRow } from "@/components/common/FigureRow";
 import { ScreenScroll, TabScreen } from "@/components/common/Screen";
 import { Section } from "@/components/common/Section";
 import { useOpenPractice } from "@/components/navigation/routes";
-import { ERROR_CAUSE_LABELS } from "@/data/errorExplanation";
+import { ERROR_CAUSE_LABELS } from "@/data/errorLabels";
 import { countErrorCauses, sumTallies } from "@/data/statistics";
 import { type Progress, useProgress } from "@/hooks/useProgress";
 import { useSettings } from "@/hooks/useSettings";

@@ -1,6 +1,6 @@
 import { createItem } from "../../../test/createItem";
 import { diagnoseError } from "../errorClassification";
-import { ERROR_CAUSE_LABELS } from "../errorExplanation";
+import { ERROR_CAUSE_LABELS } from "../errorLabels";
 import { createSpokenItem } from "./createSpokenItem";
 
 const JULY_THIRD = "der dritte Juli zweitausendvierundzwanzig";

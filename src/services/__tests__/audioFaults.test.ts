@@ -132,30 +132,38 @@ describe("backgrounding", () => {
 
   test("before a clip starts postpones it until the return", async () => {
     const { drill, setForeground, listPlayedAnswers } = await startTestDrill();
+    // The second clip is preloaded and starts at once; the third is still loading.
+    answerAndAdvance(drill);
     answerAndAdvance(drill);
     await setForeground(false);
-    expect(listPlayedAnswers()).toEqual(["1"]);
+    expect(listPlayedAnswers()).toEqual(["1", "2"]);
 
     await setForeground(true);
-    expect(listPlayedAnswers()).toEqual(["1", "2"]);
+    expect(listPlayedAnswers()).toEqual(["1", "2", "3"]);
   });
 });
 
-test("fast Next taps play only the last clip", async () => {
+test("a preloaded clip starts within the call of advance", async () => {
   const { drill, listPlayedAnswers } = await startTestDrill();
   answerAndAdvance(drill);
-  answerAndAdvance(drill);
-  await advanceTime();
 
-  expect(listPlayedAnswers()).toEqual(["1", "3"]);
+  expect(listPlayedAnswers()).toEqual(["1", "2"]);
 });
 
-test("fast Replay taps restart the clip once", async () => {
-  const { drill, listPlayedAnswers } = await startTestDrill();
+test("fast Next taps skip a clip that is still loading", async () => {
+  const { drill, listPlayedAnswers } = await startTestDrill({ length: 4 });
+  for (let tapIndex = 0; tapIndex < 3; tapIndex++) answerAndAdvance(drill);
+  await advanceTime();
+
+  expect(listPlayedAnswers()).toEqual(["1", "2", "4"]);
+});
+
+test("fast Replay taps leave one play running", async () => {
+  const { drill, audioPlayer } = await startTestDrill();
   for (let tapIndex = 0; tapIndex < 5; tapIndex++) drill.play();
   await advanceTime();
 
-  expect(listPlayedAnswers()).toEqual(["1", "1"]);
+  expect([audioPlayer.playingListeners.size, audioPlayer.maxConcurrentPlayCount]).toEqual([1, 1]);
 });
 
 test("closing a finished drill does not stop the clip of the next one", async () => {

@@ -100,10 +100,10 @@ describe.each([
 });
 
 describe.each(STREAK_GRADIENT)("the streak gradient at %s", (gradientColor) => {
-  const { text, track, highlight, onHighlight } = ON_PLAYER_COLORS;
+  const { text, shade, highlight, onHighlight } = ON_PLAYER_COLORS;
   testPairs([
     ["text", text, gradientColor],
-    ["an idle weekday", text, gradientColor, track],
+    ["an idle weekday", text, gradientColor, shade],
     ["a practiced weekday and the welcome button", onHighlight, gradientColor, highlight],
   ]);
 });
