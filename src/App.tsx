@@ -11,27 +11,27 @@ import { FatalErrorScreen } from "./components/common/FatalErrorScreen";
 import { RootNavigator } from "./components/navigation/RootNavigator";
 import { useLaunch } from "./hooks/useLaunch";
 import { ServicesContext } from "./hooks/useServices";
-import type { Dependencies } from "./services/dependencies";
+import type { ServicesLoader } from "./services/servicesLoader";
 import { DARK_COLORS, LIGHT_COLORS } from "./theme/colors";
 import { FONT_ASSETS } from "./theme/typography";
 import { ColorsContext } from "./theme/useColors";
 
-type Props = { dependencies: Dependencies };
+type Props = { loadServices: ServicesLoader };
 
-export function App({ dependencies }: Props) {
+export function App({ loadServices }: Props) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ColorsContext value={useColorScheme() === "dark" ? DARK_COLORS : LIGHT_COLORS}>
-          <LaunchGate dependencies={dependencies} />
+          <LaunchGate loadServices={loadServices} />
         </ColorsContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }
 
-function LaunchGate({ dependencies }: Props) {
-  const launch = useLaunch(dependencies);
+function LaunchGate({ loadServices }: Props) {
+  const launch = useLaunch(loadServices);
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isReady = launch.status !== "opening" && (areFontsLoaded || fontError !== null);
 

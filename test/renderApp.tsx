@@ -2,6 +2,7 @@ import { render, screen } from "@testing-library/react-native";
 
 import { App } from "@/App";
 import type { ClipItem } from "@/data/packSchemas";
+import { createServicesLoader } from "@/services/servicesLoader";
 
 import { createFakes, type Fakes } from "./createFakes";
 import { launchWithPacks, type TestApp } from "./serviceHarness";
@@ -11,7 +12,7 @@ import { flushUpdates } from "./userActions";
 export type RenderedApp = Awaited<ReturnType<typeof renderWithPacks>>;
 
 export async function renderApp(fakes: Fakes = createFakes()): Promise<Fakes> {
-  render(<App dependencies={fakes} />);
+  render(<App loadServices={createServicesLoader(fakes)} />);
   await flushUpdates();
   return fakes;
 }

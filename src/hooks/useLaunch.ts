@@ -1,8 +1,8 @@
 import { QueryClient } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 
-import type { Dependencies } from "@/services/dependencies";
-import { openServices, type Services } from "@/services/services";
+import type { Services } from "@/services/services";
+import type { ServicesLoader } from "@/services/servicesLoader";
 import { NewerSchemaError } from "@/storage/schemaVersion";
 
 import { RECORDS_QUERY_KEY } from "./useRecordQuery";
@@ -20,18 +20,18 @@ function createQueryClient({ records }: Services): QueryClient {
   return queryClient;
 }
 
-export function useLaunch(dependencies: Dependencies): Launch {
+export function useLaunch(loadServices: ServicesLoader): Launch {
   const [launch, setLaunch] = useState<Launch>({ status: "opening" });
   const isOpening = launch.status === "opening";
 
   useEffect(() => {
     if (!isOpening) return;
     const retry = () => setLaunch({ status: "opening" });
-    openServices(dependencies).then(
+    loadServices().then(
       (services) => setLaunch({ status: "open", services, queryClient: createQueryClient(services) }),
       (error) => setLaunch({ status: "failed", isDataNewer: error instanceof NewerSchemaError, retry }),
     );
-  }, [dependencies, isOpening]);
+  }, [loadServices, isOpening]);
 
   return launch;
 }

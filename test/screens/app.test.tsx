@@ -1,15 +1,27 @@
-import { screen } from "@testing-library/react-native";
+import { render, screen } from "@testing-library/react-native";
 
+import { App } from "@/App";
+import { createServicesLoader } from "@/services/servicesLoader";
 import { STREAK_RECORD } from "@/storage/records";
 import { SCHEMA_VERSION, SCHEMA_VERSION_KEY } from "@/storage/schemaVersion";
 
+import { SLOW_CHUNK_DELAY_MS } from "../../dev/fakePackServer";
 import { createFakes } from "../createFakes";
 
 import { recordAnswers } from "../recordHistory";
 import { renderApp, renderWithPacks } from "../renderApp";
 import { startDrill, submitAnswer } from "../runActions";
 import { NUMBER_ITEM } from "../sampleItems";
-import { getButton, getHeading, openTab, pressButton, queryButton, setDeviceState } from "../userActions";
+import {
+  flushUpdates,
+  getButton,
+  getHeading,
+  openTab,
+  pressButton,
+  queryButton,
+  setDeviceState,
+  waitMs,
+} from "../userActions";
 
 describe("a failed write", () => {
   const NOTICE = /^Your latest progress isn’t saved yet/;
@@ -119,4 +131,20 @@ test("an error during a render shows a screen that restarts the navigation", asy
   getNow.mockRestore();
   await pressButton("Try again");
   expect(getHeading("Halbacht")).toBeOnTheScreen();
+});
+
+test("a download continues when Android recreates the root view", async () => {
+  const fakes = createFakes([[NUMBER_ITEM]]);
+  fakes.server.mode = "slow";
+  const rootElement = <App loadServices={createServicesLoader(fakes)} />;
+  render(rootElement);
+  await flushUpdates();
+  await pressButton(/^Numbers, Download/);
+
+  screen.unmount();
+  render(rootElement);
+  await flushUpdates();
+  await waitMs(10 * SLOW_CHUNK_DELAY_MS);
+
+  expect(getButton("Numbers, 1 clip")).toBeOnTheScreen();
 });
