@@ -1,4 +1,4 @@
-import { useFocusEffect } from "@react-navigation/native";
+import { useFocusEffect, useNavigation } from "@react-navigation/native";
 import { useCallback, useState } from "react";
 import { useStore } from "zustand";
 
@@ -17,6 +17,7 @@ export function useStopClipOnBlur(): void {
 /** Plays one item of an installed pack outside a drill. */
 export function useClipPreview(category: Category, itemId: string | undefined) {
   const { packLibrary, clipPlayer, records, toasts } = useServices();
+  const navigation = useNavigation();
   const [audioPath, setAudioPath] = useState<string>();
   const isPlaying = useStore(clipPlayer.state, ({ playingPath }) => playingPath === audioPath);
 
@@ -24,6 +25,8 @@ export function useClipPreview(category: Category, itemId: string | undefined) {
     if (isPlaying) return clipPlayer.stop();
     const clip = (await packLibrary.loadClips(category)).find(({ item }) => item.id === itemId);
     const { defaultSpeed } = await records.read(SETTINGS_RECORD);
+    // The first read of a manifest is slow, and a late play would interrupt the clip of the next screen.
+    if (!navigation.isFocused()) return;
     setAudioPath(clip?.audioPath);
     if (!clip || (await clipPlayer.play(clip.audioPath, defaultSpeed)) === "failed")
       toasts.show(CLIP_UNAVAILABLE_TOAST);

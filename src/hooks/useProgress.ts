@@ -1,4 +1,5 @@
 import { sortOldestFirst } from "@/data/mistakes";
+import type { Category } from "@/data/packSchemas";
 import { getMedianResponseMs, splitWeeks, STATS_DAY_COUNT } from "@/data/statistics";
 import { getCurrentStreak } from "@/data/streak";
 import { readDailyStat } from "@/storage/dailyStatRecords";
@@ -8,6 +9,7 @@ import { EXAM_LOG, getAttemptLog, getExamResultRecord, STREAK_RECORD, TOTALS_REC
 import type { RecordReader } from "@/storage/recordStore";
 import { listDatesUntil, type LocalDate } from "@/utils/localDate";
 
+import { useInstalledCategories } from "./usePacks";
 import { useRecordQuery } from "./useRecordQuery";
 import { useToday } from "./useToday";
 
@@ -47,6 +49,12 @@ export function useResponseTimes() {
 /** Oldest first. */
 export function useOpenMistakes() {
   return useRecordQuery(["openMistakes"], async (reader) => sortOldestFirst(await readOpenMistakes(reader)));
+}
+
+/** Returns the installed categories that have an open mistake. */
+export function useReviewableCategories(): Category[] {
+  const mistakes = useOpenMistakes() ?? [];
+  return useInstalledCategories().filter((category) => mistakes.some((mistake) => mistake.category === category));
 }
 
 /** Newest first. */

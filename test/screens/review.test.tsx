@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { MAX_REVIEW_LENGTH } from "@/data/clipSelection";
 
@@ -7,6 +7,7 @@ import { recordAnswers } from "../recordHistory";
 import { renderWithPacks } from "../renderApp";
 import { answerCorrectly, pressAfterDelay, startReview, submitAnswer } from "../runActions";
 import { MONEY_ITEM, NUMBER_ITEM } from "../sampleItems";
+import { holdNextCall } from "../serviceHarness";
 import { flushUpdates, getButton, getHeading, openTab, pressButton, queryButton } from "../userActions";
 
 const NUMBER_ROW = /^47, /;
@@ -64,7 +65,19 @@ describe("the list", () => {
     expect(app.listPlayedItems()).toEqual([NUMBER_ITEM]);
   });
 
-  test("stops that clip when another tab opens", async () => {
+  test("does not start a clip that loads after another tab opens", async () => {
+    const { audioPlayer, fileStore } = await openReview();
+    const releaseManifest = holdNextCall(fileStore, "readText");
+    await pressButton(NUMBER_ROW);
+    await openTab("Exam");
+
+    await act(releaseManifest);
+    await flushUpdates();
+
+    expect(audioPlayer.plays).toEqual([]);
+  });
+
+  test("stops a playing clip when another tab opens", async () => {
     const { audioPlayer } = await openReview();
     await pressButton(NUMBER_ROW);
     await openTab("Exam");
@@ -143,4 +156,16 @@ test("Review all asks the 20 oldest mistakes, oldest first", async () => {
 
   expect(app.listPlayedItems()).toEqual(items.slice(0, MAX_REVIEW_LENGTH));
   expect(screen.getByLabelText("Score: 0%")).toBeOnTheScreen();
+});
+
+test("a review whose pack has an invalid manifest offers to download it again", async () => {
+  await renderWithPacks([[NUMBER_ITEM]], async (earlier) => {
+    await recordAnswers(earlier, { userAnswer: "74" });
+    const { directory } = earlier.packLibrary.state.getState().numbers;
+    await earlier.fakes.fileStore.writeText(`${directory}/items.json`, "");
+  });
+
+  await startReview();
+
+  expect(getButton("Download again")).toBeOnTheScreen();
 });

@@ -10,6 +10,7 @@ import { PlayerScreen } from "@/components/question/PlayerScreen";
 import type { DrillState } from "@/data/drillState";
 import { ERROR_CAUSE_LABELS } from "@/data/errorLabels";
 import { useStopClipOnBlur } from "@/hooks/useClipPreview";
+import { useReviewableCategories } from "@/hooks/useProgress";
 import { useDrill } from "@/hooks/useRun";
 import type { DrillRun } from "@/services/drillRun";
 import type { DrillRequest } from "@/services/runPlanning";
@@ -39,7 +40,7 @@ function selectView({ phase, answers, queue }: DrillState) {
   return {
     type: "item" as const,
     item: phase.clip.item,
-    number: answers.length + Number(phase.type === "question"),
+    number: phase.type === "question" ? answers.length + 1 : answers.length,
     count: answers.length + queue.remaining.length,
   };
 }
@@ -68,11 +69,7 @@ function RunningDrill({ run, request, onRestart }: SessionProps & { run: DrillRu
   const view = useStore(run.state, useShallow(selectView));
   const title = getTitle(request);
 
-  if (view.type === "unplayable") {
-    return (
-      <NothingPlayable title={title} categories={request.type === "category" ? [request.category] : run.categories} />
-    );
-  }
+  if (view.type === "unplayable") return <UnplayableDrill run={run} request={request} />;
   if (view.type !== "item") {
     return (
       <SessionSummary
@@ -96,4 +93,19 @@ function RunningDrill({ run, request, onRestart }: SessionProps & { run: DrillRu
       />
     </PlayerScreen>
   );
+}
+
+/** A pack with an invalid manifest adds no clip to the run, so `run.categories` can lack it. */
+function UnplayableDrill({ run, request }: { run: DrillRun; request: DrillRequest }) {
+  const reviewableCategories = useReviewableCategories();
+  const title = getTitle(request);
+
+  switch (request.type) {
+    case "category":
+      return <NothingPlayable title={title} categories={[request.category]} />;
+    case "review":
+      return <NothingPlayable title={title} categories={reviewableCategories} />;
+    case "cause":
+      return <NothingPlayable title={title} categories={run.categories} />;
+  }
 }

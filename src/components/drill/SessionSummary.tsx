@@ -14,8 +14,7 @@ import { SheetScroll } from "@/components/question/SheetScroll";
 import { getAccuracy } from "@/data/statistics";
 import { useDoubleTapGuard } from "@/hooks/useDoubleTapGuard";
 import { useLayout } from "@/hooks/useLayout";
-import { useInstalledCategories } from "@/hooks/usePacks";
-import { useOpenMistakes, useProgress } from "@/hooks/useProgress";
+import { useProgress, useReviewableCategories } from "@/hooks/useProgress";
 import type { DrillRun } from "@/services/drillRun";
 import { ON_PLAYER_COLORS, type Palette } from "@/theme/colors";
 import { SCREEN_MARGIN } from "@/theme/metrics";
@@ -37,8 +36,7 @@ export function SessionSummary({ run, title, palette, isReview, onRestart }: Pro
   const colors = useColors();
   const { isCompact } = useLayout();
   const streak = useProgress()?.currentStreak;
-  const installedCategories = useInstalledCategories();
-  const canReviewAgain = useOpenMistakes()?.some(({ category }) => installedCategories.includes(category));
+  const canReviewAgain = useReviewableCategories().length > 0;
   const handleRestart = useDoubleTapGuard(onRestart);
   const handleHome = useDoubleTapGuard(useOpenPractice());
 
