@@ -42,9 +42,9 @@ defineScenario("failures", async ({ app, capture }) => {
   await capture("app-failed-write");
 
   await page.evaluate(() => {
-    Object.values = () => {
+    Reflect.set(Number.prototype, "toFixed", () => {
       throw new Error("Render failure");
-    };
+    });
   });
   await app.openTab("Stats");
   await app.getText("Something went wrong").waitFor();
