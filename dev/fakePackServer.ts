@@ -13,7 +13,7 @@ const CHUNK_COUNT = 10;
  * - noResponse: leaves every request pending until it is aborted.
  * - error500, offline: fails every request.
  */
-export type ServerMode = "normal" | "slow" | "drop" | "stall" | "noResponse" | "error500" | "offline";
+type ServerMode = "normal" | "slow" | "drop" | "stall" | "noResponse" | "error500" | "offline";
 
 function createTinyPack(category: "times" | "money", transcriptsByAnswer: Record<string, string>): ClipItem[] {
   return Object.entries(transcriptsByAnswer).map(([answer, transcript], index) => ({
@@ -52,8 +52,6 @@ export function createArchive(items: ClipItem[], fileOverrides: Record<string, s
     level: 0,
   });
 }
-
-export type FakePackServer = ReturnType<typeof createFakePackServer>;
 
 /** A pack host in memory, reached through its `fetch`. */
 export function createFakePackServer(packs: ClipItem[][] = Object.values(TINY_PACKS)) {

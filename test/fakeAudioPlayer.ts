@@ -2,8 +2,6 @@ import type { AudioEvent, AudioHandle, AudioPlayer } from "@/services/dependenci
 
 export const FAKE_DURATION_MS = 1000;
 
-export type FakeAudioPlayer = ReturnType<typeof createFakeAudioPlayer>;
-
 /** Plays each clip for FAKE_DURATION_MS at speed 1, on Jest's timers. */
 export function createFakeAudioPlayer() {
   const player = {

@@ -1,7 +1,5 @@
 import type { FileBackend, FileTable } from "../dev/virtualFileStore";
 
-export type FakeFileBackend = ReturnType<typeof createFakeFileBackend>;
-
 export function createFakeFileBackend() {
   const contents = new Map<string, Uint8Array>();
   const countBytes = (values: Iterable<Uint8Array>) => [...values].reduce((sum, content) => sum + content.length, 0);

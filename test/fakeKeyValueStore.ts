@@ -1,11 +1,9 @@
 import type { KeyValueStore } from "@/storage/keyValueStore";
 
 /** Android's SQLite cursor window cannot hold a larger row. */
-export const ANDROID_ROW_LIMIT_BYTES = 2 * 1024 * 1024;
+const ANDROID_ROW_LIMIT_BYTES = 2 * 1024 * 1024;
 
-export type FakeKeyValueStore = ReturnType<typeof createFakeKeyValueStore>;
-
-/** Has the weaknesses of both platforms: Android's row limit, and iOS's key-by-key multiSet and multiRemove. */
+/** Has the limits of both platforms: Android's row limit, and iOS's key-by-key multiSet and multiRemove. */
 export function createFakeKeyValueStore(initialEntries: Iterable<[string, string]> = []) {
   function writeKey(key: string, value: string | null) {
     if (store.remainingWriteCount <= 0) throw new Error(`Cannot write key ${key}`);

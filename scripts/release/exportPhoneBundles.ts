@@ -12,7 +12,7 @@ const platformFilesSchema = z.object({ bundle: z.string(), assets: z.array(z.obj
 const metadataSchema = z.object({ fileMetadata: z.object({ ios: platformFilesSchema, android: platformFilesSchema }) });
 const sourceMapSchema = z.object({ sources: z.array(z.string()) });
 
-export type PhoneExport = {
+type PhoneExport = {
   /** False on Arm Linux, where `bytecodeBytes` is the size of the minified JavaScript instead. */
   isBytecode: boolean;
   bytecodeBytes: { ios: number; android: number };

@@ -67,7 +67,8 @@ export function readLicenseNotice(packageDirectory: string): LicenseNotice {
 /** Lists each text once. A package without a license file takes the text of another with the same license. */
 export function groupLicenseNotices(notices: LicenseNotice[]): LicenseGroup[] {
   const groups = new Map<string, LicenseGroup>();
-  for (const { name, license, copyright, text: ownText } of notices.toSorted((a, b) => a.name.localeCompare(b.name))) {
+  const sortedNotices = notices.toSorted((left, right) => left.name.localeCompare(right.name));
+  for (const { name, license, copyright, text: ownText } of sortedNotices) {
     const text = ownText ?? notices.find((notice) => notice.license === license && notice.text)?.text;
     if (!text) throw new Error(`Package ${name} has no license file, and no other package has the text of ${license}.`);
     // Copies of a text differ in quotation marks and spacing.
@@ -76,5 +77,5 @@ export function groupLicenseNotices(notices: LicenseNotice[]): LicenseGroup[] {
     groups.set(key, group);
     if (!group.packages.some((entry) => entry.name === name)) group.packages.push({ name, copyright });
   }
-  return [...groups.values()].sort((a, b) => b.packages.length - a.packages.length);
+  return [...groups.values()].sort((left, right) => right.packages.length - left.packages.length);
 }

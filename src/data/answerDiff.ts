@@ -24,7 +24,7 @@ export function diffAnswer(item: ClipItem, userAnswer: string): { typed: DiffCel
   };
 }
 
-/** Returns the accepted answer that the learner most likely aimed at; the canonical one on a tie. */
+/** Returns the accepted answer that the learner most likely meant; the canonical one on a tie. */
 export function findClosestAnswer(item: ClipItem, userAnswer: string): string {
   if (userAnswer === "") return item.answer;
   const answers = listAcceptedAnswers(item);

@@ -6,8 +6,8 @@ export type Clip = { item: ClipItem; audioPath: string };
 export type ClipQueue = {
   /** The clips still to be asked, starting with the current one. */
   remaining: Clip[];
-  /** Replacements for unplayable clips, best first. */
-  spares: Clip[];
+  /** Used instead of unplayable clips, best first. */
+  replacements: Clip[];
   consecutiveFailureCount: number;
 };
 
@@ -15,18 +15,22 @@ export type ClipQueue = {
 const MAX_CONSECUTIVE_FAILURES = 5;
 
 export function createClipQueue(rankedClips: Clip[], length: number): ClipQueue {
-  return { remaining: rankedClips.slice(0, length), spares: rankedClips.slice(length), consecutiveFailureCount: 0 };
+  return {
+    remaining: rankedClips.slice(0, length),
+    replacements: rankedClips.slice(length),
+    consecutiveFailureCount: 0,
+  };
 }
 
 export function advanceQueue(queue: ClipQueue): ClipQueue {
   return { ...queue, remaining: queue.remaining.slice(1), consecutiveFailureCount: 0 };
 }
 
-/** Replaces the current clip with a spare, or drops it if there is none. */
-export function skipUnplayableClip({ remaining, spares, consecutiveFailureCount }: ClipQueue): ClipQueue {
+/** Replaces the current clip with the first of `replacements`, or drops it if there is none. */
+export function skipUnplayableClip({ remaining, replacements, consecutiveFailureCount }: ClipQueue): ClipQueue {
   return {
-    remaining: [...spares.slice(0, 1), ...remaining.slice(1)],
-    spares: spares.slice(1),
+    remaining: [...replacements.slice(0, 1), ...remaining.slice(1)],
+    replacements: replacements.slice(1),
     consecutiveFailureCount: consecutiveFailureCount + 1,
   };
 }

@@ -8,7 +8,11 @@ export const DRILL_LENGTH = 10;
 export const MAX_REVIEW_LENGTH = 20;
 export const RECENT_ATTEMPT_COUNT = 50;
 
-export type SelectionPreferences = { voicePref: Settings["voicePref"]; recentItemIds: string[] };
+const OTHER_VOICE_PENALTY = 4;
+const RECENT_ITEM_PENALTY = 2;
+const REPEATED_ANSWER_PENALTY = 1;
+
+type SelectionPreferences = { voicePref: Settings["voicePref"]; recentItemIds: string[] };
 
 /** Orders `clips` at random, best first. Recency is relaxed before voice, and a repeated answer before either. */
 export function rankClips(
@@ -21,12 +25,13 @@ export function rankClips(
   return shuffle(clips, random)
     .map((clip) => {
       const { id, voice, answer } = clip.item;
-      const penalty = 4 * Number(voicePref !== "any" && voice !== voicePref) + 2 * Number(recentIds.has(id));
+      const isOtherVoice = voicePref !== "any" && voice !== voicePref;
+      const penalty = (isOtherVoice ? OTHER_VOICE_PENALTY : 0) + (recentIds.has(id) ? RECENT_ITEM_PENALTY : 0);
       // Both voices speak 0–100, and one drill should not ask a number twice.
       const answerKey = `${penalty} ${answer}`;
       const isRepeat = seenAnswers.has(answerKey);
       seenAnswers.add(answerKey);
-      return { clip, penalty: penalty + Number(isRepeat) };
+      return { clip, penalty: penalty + (isRepeat ? REPEATED_ANSWER_PENALTY : 0) };
     })
     .sort((left, right) => left.penalty - right.penalty)
     .map(({ clip }) => clip);

@@ -2,7 +2,7 @@ import { isAnswerCorrect } from "./answers";
 import { advanceQueue, type Clip, type ClipQueue, getQueueStatus, skipUnplayableClip } from "./clipQueue";
 import type { AnsweredItem } from "./progressSchemas";
 
-export type DrillPhase = ReturnType<typeof getQueueStatus> | { type: "feedback"; clip: Clip; answer: AnsweredItem };
+type DrillPhase = ReturnType<typeof getQueueStatus> | { type: "feedback"; clip: Clip; answer: AnsweredItem };
 
 export type DrillState = { queue: ClipQueue; answers: AnsweredItem[]; phase: DrillPhase };
 

@@ -6,9 +6,9 @@ import type { ExamOptions } from "./settings";
 export const PASS_PERCENT = 60;
 
 /** While the first play runs, `deadline` assumes that it ends after the item's durationMs. */
-export type ExamTimer = { type: "waiting" } | { type: "firstPlay" | "counting"; deadline: number };
+type ExamTimer = { type: "waiting" } | { type: "firstPlay" | "counting"; deadline: number };
 
-export type ExamPhase =
+type ExamPhase =
   | { type: "question"; clip: Clip; timer: ExamTimer; replaysLeft: number }
   | { type: "finished" }
   | { type: "unplayable" };

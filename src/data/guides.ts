@@ -4,7 +4,7 @@ import type { Category, ClipItem } from "./packSchemas";
 export type GuideExample = { german: string; answer: string };
 
 /** Curly quotes in `title` and `body` enclose German and nothing else. */
-export type GuideRule = { title: string; body: string; examples: GuideExample[]; showsClock?: boolean };
+type GuideRule = { title: string; body: string; examples: GuideExample[]; showsClock?: boolean };
 
 export const GUIDES: Record<Category, GuideRule[]> = {
   numbers: [

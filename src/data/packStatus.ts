@@ -17,7 +17,7 @@ export type PackTransfer =
 export type PackStatus =
   PackTransfer | { status: "absent" | "outdated"; sizeBytes: number } | { status: "ready" | "checking" | "offline" };
 
-type PackFacts = {
+type PackStatusInput = {
   installed: InstalledPack | undefined;
   transfer: PackTransfer | undefined;
   /** Undefined while the index is unknown or unreachable. */
@@ -26,7 +26,7 @@ type PackFacts = {
 };
 
 /** An installed version stays usable in every status, so callers check `installed` separately. */
-export function getPackStatus({ installed, transfer, entry, isIndexPending }: PackFacts): PackStatus {
+export function getPackStatus({ installed, transfer, entry, isIndexPending }: PackStatusInput): PackStatus {
   if (transfer) return transfer;
   if (installed) {
     return entry && entry.version > installed.version
@@ -35,4 +35,8 @@ export function getPackStatus({ installed, transfer, entry, isIndexPending }: Pa
   }
   if (entry) return { status: "absent", sizeBytes: entry.sizeBytes };
   return { status: isIndexPending ? "checking" : "offline" };
+}
+
+export function isTransferRunning({ status }: PackStatus): boolean {
+  return status === "downloading" || status === "installing";
 }

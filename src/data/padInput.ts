@@ -3,7 +3,7 @@ import { type AnswerFormat, MAX_ANSWER_LENGTH, SEPARATORS } from "./answerFormat
 /** A digit, the separator of the format, "backspace" or "clear". */
 export type PadKey = string;
 
-/** Matches the texts after which the separator can still lead to a valid answer. */
+/** Matches the texts that the separator may follow. Ranges are not checked, so that "32." can be diagnosed. */
 const SEPARATOR_PREFIXES: Record<AnswerFormat, RegExp | null> = {
   number: null,
   date: /^(\d{1,2}\.)?\d{1,2}$/,

@@ -9,7 +9,7 @@ export const STATS_DAY_COUNT = 30;
 /** Below this count, a cause is too rare to suggest a drill for it. */
 const MIN_SUGGESTED_CAUSE_COUNT = 3;
 
-export type CauseCount = { cause: ErrorCause; count: number };
+type CauseCount = { cause: ErrorCause; count: number };
 
 export function sumTallies(tallies: Tally[]): Tally {
   return tallies.reduce(

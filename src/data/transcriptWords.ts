@@ -32,7 +32,8 @@ export function parseTranscriptWords(transcript: string): TranscriptWord[] {
 
 /** Returns 1–12 for the name of a month. */
 export function getMonthNumber(word: TranscriptWord | undefined): number | undefined {
-  return (word && MONTHS.indexOf(word.lowercaseText) + 1) || undefined;
+  const monthIndex = MONTHS.indexOf(word?.lowercaseText ?? "");
+  return monthIndex < 0 ? undefined : monthIndex + 1;
 }
 
 export function getHourFractionMinutes(word: TranscriptWord | undefined): number | undefined {

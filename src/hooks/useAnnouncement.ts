@@ -3,7 +3,7 @@ import { useEffect } from "react";
 
 import { useServices } from "./useServices";
 
-/** Has a screen reader speak `message` whenever it changes. Covered screens stay mounted, and stay silent. */
+/** Announces `message` whenever it changes, but only on the focused screen: the others stay mounted. */
 export function useAnnouncement(message: string | null): void {
   const { screenReader, deviceState } = useServices();
   const isFocused = useIsFocused();

@@ -32,9 +32,9 @@ export function useIndexRefreshOnFocus(): void {
   useFocusEffect(
     useCallback(() => {
       refreshIndex();
-      return deviceState.subscribe(
-        ({ isForeground }, previous) => isForeground && !previous.isForeground && refreshIndex(),
-      );
+      return deviceState.subscribe(({ isForeground }, previous) => {
+        if (isForeground && !previous.isForeground) refreshIndex();
+      });
     }, [deviceState, refreshIndex]),
   );
 }

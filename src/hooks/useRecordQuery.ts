@@ -7,7 +7,7 @@ import { useServices } from "./useServices";
 
 export const RECORDS_QUERY_KEY = "records";
 
-/** Returns undefined until the first read. A covered screen does not follow writes, so that it cannot slow a drill. */
+/** Returns undefined until the first read. An unfocused screen does not refetch, so that it cannot slow a drill. */
 export function useRecordQuery<T>(key: (string | number)[], read: (reader: RecordReader) => Promise<T>): T | undefined {
   const { records } = useServices();
   return useQuery({

@@ -17,8 +17,6 @@ type Playback = {
   started?: { handle: AudioHandle; timeoutMs: number };
 };
 
-export type ClipPlayer = ReturnType<typeof createClipPlayer>;
-
 /** Plays one clip at a time, and keeps at most the last played and one preloaded clip in memory. */
 export function createClipPlayer(dependencies: Pick<Dependencies, "audioPlayer" | "fileStore" | "deviceState">) {
   const state = createStore<{ playingPath: string | null }>(() => ({ playingPath: null }));
@@ -91,11 +89,14 @@ export function createClipPlayer(dependencies: Pick<Dependencies, "audioPlayer" 
     endPlayback("stopped");
     currentAudio?.release();
     preloadedAudio?.release();
-    currentAudio = preloadedAudio = undefined;
+    currentAudio = undefined;
+    preloadedAudio = undefined;
   }
 
   // A clip must not continue mid-word on return.
-  dependencies.deviceState.subscribe(({ isForeground }) => isForeground || endPlayback("stopped"));
+  dependencies.deviceState.subscribe(({ isForeground }) => {
+    if (!isForeground) endPlayback("stopped");
+  });
 
   return {
     state,

@@ -8,7 +8,7 @@ import { createQuestionAudio } from "./questionAudio";
 import type { Services } from "./services";
 import type { AttemptOutcome } from "./sessionRecorder";
 
-export type DrillRunState = DrillState & {
+type DrillRunState = DrillState & {
   speed: number;
   /** By item id. An outcome arrives shortly after its answer. */
   outcomes: Record<string, AttemptOutcome>;
@@ -32,20 +32,22 @@ export function startDrill(services: Services, mode: "practice" | "review", queu
   const releaseLease = packLibrary.acquireLease();
   const audio = createQuestionAudio(services, {
     getSpeed: () => state.getState().speed,
-    onEnd: (outcome) => outcome === "failed" && dispatch({ type: "clipFailed" }),
+    onEnd: (outcome) => {
+      if (outcome === "failed") dispatch({ type: "clipFailed" });
+    },
   });
 
   async function recordAnswer(answer: AnsweredItem) {
     playHaptic(answer.correct ? "success" : "error");
     state.setState({ durationMs: getElapsedMs() - startMs });
-    const outcome = await sessionRecorder.recordAttempt({ sessionId, mode }, answer, audio.getPlaybackFacts());
+    const outcome = await sessionRecorder.recordAttempt({ sessionId, mode }, answer, audio.getPlaybackMetrics());
     state.setState(({ outcomes }) => ({ outcomes: { ...outcomes, [answer.item.id]: outcome } }));
   }
 
   function enterPhase({ phase, queue: { remaining }, answers }: DrillState) {
     if (phase.type === "question") return audio.present(phase.clip, remaining[1]);
-    if (phase.type !== "feedback") audio.stop();
-    else void recordAnswer(phase.answer);
+    if (phase.type === "feedback") void recordAnswer(phase.answer);
+    else audio.stop();
     // The last answer completes the session, even if the learner leaves before the summary.
     if (remaining.length === 0 && answers.length > 0) void sessionRecorder.endSession(sessionId, "completed", answers);
   }

@@ -18,10 +18,9 @@ export function startExam(services: Services, options: ExamOptions, queue: ClipQ
     ...createExamState(options, queue),
     isResultSaved: false,
   }));
-  const categories = listCategories(queue);
   const sessionId = sessionRecorder.startSession({
     mode: "exam",
-    categories,
+    categories: listCategories(queue),
     examSecondsPerQ: options.secondsPerQuestion,
     examMaxReplays: options.maxReplays,
   });
@@ -35,7 +34,9 @@ export function startExam(services: Services, options: ExamOptions, queue: ClipQ
       ),
   });
   // Timers do not run in the background, so the deadline is also checked on return.
-  const unsubscribe = deviceState.subscribe(({ isForeground }) => isForeground && dispatch({ type: "tick" }));
+  const unsubscribe = deviceState.subscribe(({ isForeground }) => {
+    if (isForeground) dispatch({ type: "tick" });
+  });
   let deadlineTimer: ReturnType<typeof setTimeout> | undefined;
 
   function scheduleDeadline({ phase }: ExamState) {
@@ -44,7 +45,7 @@ export function startExam(services: Services, options: ExamOptions, queue: ClipQ
     deadlineTimer = setTimeout(() => dispatch({ type: "tick" }), Math.ceil(phase.timer.deadline - getElapsedMs()));
   }
 
-  async function enterQuestion({ phase, queue: { remaining }, answers }: ExamState) {
+  async function enterPhase({ phase, queue: { remaining }, answers }: ExamState) {
     if (phase.type === "question") return audio.present(phase.clip, remaining[1]);
     audio.stop();
     if (phase.type !== "finished") return;
@@ -58,17 +59,17 @@ export function startExam(services: Services, options: ExamOptions, queue: ClipQ
     state.setState(next);
     scheduleDeadline(next);
     const newAnswer = next.answers[previous.answers.length];
-    if (newAnswer) void sessionRecorder.recordAttempt({ sessionId, mode: "exam" }, newAnswer, audio.getPlaybackFacts());
-    if (next.queue !== previous.queue) void enterQuestion(next);
+    if (newAnswer)
+      void sessionRecorder.recordAttempt({ sessionId, mode: "exam" }, newAnswer, audio.getPlaybackMetrics());
+    if (next.queue !== previous.queue) void enterPhase(next);
     else if (action.type === "replay" && next !== previous) audio.play();
   }
 
-  void enterQuestion(state.getState());
+  void enterPhase(state.getState());
 
   return {
     state,
     sessionId,
-    categories,
     submitAnswer: (itemId: string, userAnswer: string) => dispatch({ type: "answer", itemId, userAnswer }),
 
     /** Starts the first play before its automatic start. */

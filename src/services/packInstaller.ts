@@ -24,7 +24,7 @@ export function createPackInstaller(
   const controllers = new Map<Category, AbortController>();
   const serializeExtraction = pLimit(1);
 
-  /** Gives an error of `step` its failure. Native errors have no common code for a full disk, so space is measured. */
+  /** Maps an error of `step` to `failure`. Native errors have no common code for a full disk, so space is measured. */
   async function runStep<T>(entry: PackIndexEntry, failure: PackFailure, step: () => Promise<T>): Promise<T> {
     try {
       return await step();
@@ -49,7 +49,9 @@ export function createPackInstaller(
   }
 
   async function transferPack(category: Category, directory: string, signal: AbortSignal) {
-    const setTransfer = (transfer: PackTransfer) => signal.aborted || transfers.setState({ [category]: transfer });
+    const setTransfer = (transfer: PackTransfer) => {
+      if (!signal.aborted) transfers.setState({ [category]: transfer });
+    };
     const archivePath = `${directory}/archive.zip`;
     const contentDirectory = `${directory}/content`;
 
@@ -82,7 +84,7 @@ export function createPackInstaller(
   /** A directory that cannot be deleted now is deleted at the next launch. */
   const removeTemporaryFiles = (directory: string) => fileStore.remove(directory).catch(() => undefined);
 
-  /** Aborts a running transfer, or forgets a failed one. */
+  /** Aborts a running transfer, or clears the status of a failed one. */
   function cancelTransfer(category: Category): void {
     controllers.get(category)?.abort();
     controllers.delete(category);
@@ -113,7 +115,7 @@ export function createPackInstaller(
       return failure;
     },
 
-    /** Deletes the installed version, and cancels a running update that would bring the pack back. */
+    /** Deletes the installed version, and cancels a running update that would install the pack again. */
     uninstallPack(category: Category): Promise<void> {
       cancelTransfer(category);
       return packLibrary.deletePack(category);

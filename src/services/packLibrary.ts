@@ -16,7 +16,7 @@ export type PackLibrary = ReturnType<typeof createPackLibrary>;
 
 /**
  * The installed packs. A pack's record is a file in its directory, so one move installs both and the record cannot
- * disagree with the disk. A directory without a record is left over and gets deleted.
+ * disagree with the disk. A directory without a record is obsolete and is deleted.
  */
 export function createPackLibrary({ fileStore, clock, createId }: Dependencies) {
   const state = createStore<Partial<Record<Category, InstalledPack>>>(() => ({}));
@@ -40,11 +40,11 @@ export function createPackLibrary({ fileStore, clock, createId }: Dependencies) 
     obsoleteDirectories.push(directory);
   }
 
-  /** Of two whole versions of a category, keeps the one that was passed last. */
+  /** Makes `pack` the installed version of its category, and uninstalls the previous one. */
   async function activatePack(pack: InstalledPack) {
     const previous = state.getState()[pack.category];
     state.setState({ [pack.category]: pack });
-    // A previous version that cannot be removed now loses against this one again at the next launch.
+    // A previous version that cannot be removed now is replaced again at the next launch.
     if (previous) await uninstallDirectory(previous.directory).catch(() => undefined);
   }
 

@@ -2,7 +2,7 @@ import type { Clip } from "@/data/clipQueue";
 
 import type { PlaybackOutcome } from "./clipPlayer";
 import type { Services } from "./services";
-import type { PlaybackFacts } from "./sessionRecorder";
+import type { PlaybackMetrics } from "./sessionRecorder";
 import { CLIP_UNAVAILABLE_TOAST } from "./toasts";
 
 export const PROMPT_DELAY_MS = 3000;
@@ -17,7 +17,7 @@ type Question = {
   firstPlayEndMs: number | null;
 };
 
-/** Plays the current question of a drill or an exam, and measures how it was listened to. */
+/** Plays the current question of a drill or an exam, and measures its PlaybackMetrics. */
 export function createQuestionAudio(
   { clipPlayer, deviceState, toasts, getElapsedMs }: Services,
   { getSpeed, onStart, onEnd }: Callbacks,
@@ -78,7 +78,7 @@ export function createQuestionAudio(
       if (question) void playQuestion(question);
     },
 
-    getPlaybackFacts(): PlaybackFacts {
+    getPlaybackMetrics(): PlaybackMetrics {
       const now = getElapsedMs();
       return {
         replays: Math.max(0, (question?.playCount ?? 0) - 1),

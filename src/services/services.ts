@@ -13,7 +13,7 @@ import { createToasts } from "./toasts";
 
 export type Services = Awaited<ReturnType<typeof openServices>>;
 
-/** Creates the services and repairs what a terminated run left behind. Rejects if storage cannot be opened. */
+/** Creates the services and recovers from a terminated launch. Rejects if storage cannot be opened. */
 export async function openServices(dependencies: Dependencies) {
   const { keyValueStore, packSource, deviceState, screenReader, haptics, clock, random } = dependencies;
   const records = createRecordStore(keyValueStore, clock.getNow);
@@ -44,7 +44,9 @@ export async function openServices(dependencies: Dependencies) {
     getElapsedMs: createElapsedClock(clock),
 
     playHaptic(effect: HapticEffect): void {
-      void records.read(SETTINGS_RECORD).then((settings) => settings.haptics && haptics.play(effect));
+      void records.read(SETTINGS_RECORD).then((settings) => {
+        if (settings.haptics) haptics.play(effect);
+      });
     },
   };
 }

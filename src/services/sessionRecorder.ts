@@ -24,8 +24,8 @@ import { toLocalDate } from "@/utils/localDate";
 
 import type { Dependencies } from "./dependencies";
 
-export type SessionOptions = Pick<Session, "mode" | "categories" | "examSecondsPerQ" | "examMaxReplays">;
-export type PlaybackFacts = Pick<Attempt, "replays" | "speed" | "responseMs">;
+type SessionOptions = Pick<Session, "mode" | "categories" | "examSecondsPerQ" | "examMaxReplays">;
+export type PlaybackMetrics = Pick<Attempt, "replays" | "speed" | "responseMs">;
 export type AttemptOutcome = { isNewMistake: boolean; isMistakeCleared: boolean; isGoalReached: boolean };
 
 async function updateRecord<T>(transaction: Transaction, record: RecordDefinition<T>, update: (value: T) => T) {
@@ -112,7 +112,7 @@ export function createSessionRecorder(
     recordAttempt(
       { sessionId, mode }: Pick<Attempt, "sessionId" | "mode">,
       { item, userAnswer, correct }: AnsweredItem,
-      playbackFacts: PlaybackFacts,
+      playbackMetrics: PlaybackMetrics,
     ): Promise<AttemptOutcome> {
       const now = clock.getNow();
       const attempt: Attempt = {
@@ -124,7 +124,7 @@ export function createSessionRecorder(
         userAnswer,
         correct,
         errorType: correct ? null : classifyError(item, userAnswer),
-        ...playbackFacts,
+        ...playbackMetrics,
         createdAt: now.toISOString(),
         localDate: toLocalDate(now),
       };

@@ -3,7 +3,7 @@ import { createStore } from "zustand/vanilla";
 const DURATION_MS = 3500;
 const ACTION_DURATION_MS = 8000;
 
-export type Toast = {
+type Toast = {
   message: string;
   kind: "info" | "problem";
   action?: { label: string; onPress: () => void };

@@ -21,7 +21,7 @@ export interface Transaction extends RecordReader {
 }
 
 export type StorageState = {
-  /** Rises whenever a record may read differently. */
+  /** Incremented whenever the value of a record may have changed. */
   revision: number;
   hasFailedWrite: boolean;
   hasFailedRead: boolean;
@@ -103,7 +103,7 @@ export function createRecordStore(keyValueStore: KeyValueStore, getNow: () => Da
       return value;
     } catch (error) {
       cache.delete(key);
-      // A record that is about to be removed must not hold back its own removal.
+      // A record that is about to be removed must not block its own removal.
       if (pendingRemovalPrefix !== null && key.startsWith(pendingRemovalPrefix)) return record.defaultValue;
       unreadableRecords.set(key, record);
       state.setState({ hasFailedRead: true });

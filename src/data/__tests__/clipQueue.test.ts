@@ -5,11 +5,11 @@ const createQueue = (clipCount, length) => createClipQueue(createClips(createIte
 const listAnswers = (queue) => queue.remaining.map((clip) => clip.item.answer);
 const skipClips = (queue, count) => (count === 0 ? queue : skipClips(skipUnplayableClip(queue), count - 1));
 
-test("an unplayable clip is replaced by the best spare", () => {
+test("an unplayable clip is replaced by the best replacement", () => {
   expect(listAnswers(skipUnplayableClip(createQueue(4, 2)))).toEqual(["3", "2"]);
 });
 
-test("an unplayable clip without a spare shortens the queue", () => {
+test("an unplayable clip without a replacement shortens the queue", () => {
   expect(listAnswers(skipUnplayableClip(createQueue(2, 2)))).toEqual(["2"]);
 });
 

@@ -14,6 +14,6 @@ test.each([
   ["a higher version listed", { installed, entry: createEntry(3) }, { status: "outdated", sizeBytes: 500 }],
   ["a failed transfer and no index", { transfer: FAILED }, FAILED],
   ["a failed update", { installed, entry: createEntry(3), transfer: FAILED }, FAILED],
-])("the status with %s", (_, facts, expected) => {
-  expect(getPackStatus(facts)).toEqual(expected);
+])("the status with %s", (_, input, expected) => {
+  expect(getPackStatus(input)).toEqual(expected);
 });

@@ -18,7 +18,7 @@ const FIELD_PATTERNS: Record<AnswerFormat, RegExp | null> = {
   digits: /^()(\d+)()$/,
 };
 
-/** Matches the normalized answers that invite the error. */
+/** Matches the normalized answers on which the error is likely. */
 const ERROR_PRONE_PATTERNS: Record<AnswerFormat, RegExp | null> = {
   number: /\d{3}/,
   date: /\.\d00\d$/,

@@ -12,7 +12,7 @@ import { startExam } from "../examRun";
 export const QUESTION_LIMIT_MS = 15_000;
 
 type RunSetup = {
-  /** Asked in this order; those after `length` are spares. */
+  /** Asked in this order; those after `length` are replacements. */
   items?: ClipItem[];
   length?: number;
   device?: Partial<DeviceState>;
