@@ -1,7 +1,14 @@
 import { useWindowDimensions } from "react-native";
 import { useStore } from "zustand";
 
-import { COMPACT_HEIGHT, LARGE_FONT_SCALE, MAX_CONTENT_WIDTH, SCREEN_MARGIN } from "@/theme/metrics";
+import {
+  COMPACT_HEIGHT,
+  LARGE_FONT_SCALE,
+  MAX_CONTENT_WIDTH,
+  NARROW_WIDTH,
+  SCREEN_MARGIN,
+  TALL_HEIGHT,
+} from "@/theme/metrics";
 
 import { useServices } from "./useServices";
 
@@ -10,9 +17,9 @@ export function useLayout() {
   const fontScale = useStore(useServices().deviceState, (device) => device.fontScale);
   return {
     contentWidth: Math.min(width, MAX_CONTENT_WIDTH) - 2 * SCREEN_MARGIN,
-    isNarrow: width < 360,
+    isNarrow: width < NARROW_WIDTH,
     isCompact: height < COMPACT_HEIGHT,
-    isTall: height >= 1050,
+    isTall: height >= TALL_HEIGHT,
     isFontLarge: fontScale >= LARGE_FONT_SCALE,
   };
 }

@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions } from "react-native";
 
 import type { Tone } from "@/theme/colors";
-import { COMPACT_HEIGHT, CONTROL_RADIUS } from "@/theme/metrics";
+import { BUTTON_HEIGHT, COMPACT_BUTTON_HEIGHT, COMPACT_HEIGHT, CONTROL_RADIUS } from "@/theme/metrics";
 import { useColors } from "@/theme/useColors";
 
 import { AppText } from "./AppText";
@@ -12,13 +12,14 @@ type Props = {
   label: string;
   onPress: () => void;
   /** Without a tone, the button is a neutral secondary one. */
-  tone?: Tone;
+  tone?: Pick<Tone, "fill" | "onFill">;
   icon?: IconName;
   disabled?: boolean;
 };
 
 export function Button({ label, onPress, tone, icon, disabled }: Props) {
   const colors = useColors();
+  // Not useLayout, which needs the services: FatalErrorScreen has none.
   const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
   const enabledColors = tone ?? { fill: colors.control, onFill: colors.text };
   const { fill, onFill } = disabled ? { fill: colors.control, onFill: colors.secondaryText } : enabledColors;
@@ -27,7 +28,7 @@ export function Button({ label, onPress, tone, icon, disabled }: Props) {
       label={label}
       onPress={onPress}
       disabled={disabled}
-      style={[styles.button, { backgroundColor: fill, minHeight: isCompact ? 48 : 54 }]}
+      style={[styles.button, { backgroundColor: fill, minHeight: isCompact ? COMPACT_BUTTON_HEIGHT : BUTTON_HEIGHT }]}
     >
       {icon && <Icon name={icon} size={15} color={onFill} />}
       <AppText variant="heading" color={onFill} isCentered maxFontSizeMultiplier={1.4} style={styles.label}>

@@ -3,7 +3,7 @@ import { StatusBar, type StatusBarStyle } from "expo-status-bar";
 
 type Props = { barStyle: StatusBarStyle };
 
-/** Covered screens stay mounted, so only the focused one may set the style. */
+/** Unfocused screens stay mounted, so only the focused one may set the style. */
 export function FocusedStatusBar({ barStyle }: Props) {
   return useIsFocused() ? <StatusBar style={barStyle} /> : null;
 }

@@ -1,7 +1,6 @@
 import { faArrowTrendDown } from "@fortawesome/free-solid-svg-icons/faArrowTrendDown";
 import { faArrowTrendUp } from "@fortawesome/free-solid-svg-icons/faArrowTrendUp";
 import { faBookOpen } from "@fortawesome/free-solid-svg-icons/faBookOpen";
-import { faBullseye } from "@fortawesome/free-solid-svg-icons/faBullseye";
 import { faChartSimple } from "@fortawesome/free-solid-svg-icons/faChartSimple";
 import { faCheck } from "@fortawesome/free-solid-svg-icons/faCheck";
 import { faChevronDown } from "@fortawesome/free-solid-svg-icons/faChevronDown";
@@ -58,7 +57,6 @@ const ICONS = {
   speaker: faVolumeHigh,
   stop: faStop,
   stopwatch: faStopwatch,
-  target: faBullseye,
   trash: faTrashCan,
   trendDown: faArrowTrendDown,
   trendUp: faArrowTrendUp,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
 import { usePadMetrics } from "@/components/question/padMetrics";
-import { PlayerSheet } from "@/components/question/PlayerScreen";
+import { PlayerSheet } from "@/components/question/PlayerSheet";
 import type { DrillRun } from "@/services/drillRun";
 
 import { FeedbackPanel } from "./FeedbackPanel";

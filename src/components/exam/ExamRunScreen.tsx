@@ -10,7 +10,8 @@ import { NothingPlayable } from "@/components/question/NothingPlayable";
 import { usePadMetrics } from "@/components/question/padMetrics";
 import { PlayButton } from "@/components/question/PlayButton";
 import { PlayerControls } from "@/components/question/PlayerControls";
-import { PlayerScreen, PlayerSheet } from "@/components/question/PlayerScreen";
+import { PlayerScreen } from "@/components/question/PlayerScreen";
+import { PlayerSheet } from "@/components/question/PlayerSheet";
 
 import { useInstalledCategories } from "@/hooks/usePacks";
 import { useExam } from "@/hooks/useRun";

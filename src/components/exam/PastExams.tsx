@@ -21,7 +21,7 @@ export function PastExams({ onOpen, excludedSessionId }: Props) {
   const colors = useColors();
   const today = useToday();
   const [limit, setLimit] = useState(PAGE_SIZE);
-  // The extra session tells whether there are more.
+  // One session beyond `limit` shows whether older ones exist.
   const sessions = usePastExams(limit + 1) ?? [];
   const shownSessions = sessions.slice(0, limit).filter(({ id }) => id !== excludedSessionId);
   if (shownSessions.length === 0) return null;

@@ -8,23 +8,23 @@ import { SHAKE, useMotion } from "@/theme/motion";
 import { useColors } from "@/theme/useColors";
 
 /** Separators get narrow columns. Both rows of a diff share one list, so that they line up. */
-export type ColumnWidths = { digitWidth: number; widths: number[] };
+type ColumnWidths = { digitWidth: number; widths: number[] };
 
 type Props = { cells: DiffCell[]; columns: ColumnWidths; mismatchTone: Tone; isWrong?: boolean };
 
-const SEPARATOR_SHARE = 0.36;
-const GAP_SHARE = 0.12;
+const SEPARATOR_WIDTH_RATIO = 0.36;
+const GAP_WIDTH_RATIO = 0.12;
 
 /** Shrinks the tiles until `rows` fit into `availableWidth`. */
 export function measureColumns(rows: DiffCell[][], availableWidth: number, maxDigitWidth: number): ColumnWidths {
-  const shares = (rows[0] ?? []).map((_, index) => {
+  const ratios = (rows[0] ?? []).map((_, index) => {
     const cells = rows.flatMap((row) => row[index] ?? []);
     if (cells.some(({ character }) => /\d/.test(character))) return 1;
-    return cells.some(({ status }) => status === "mismatch") ? 2 * SEPARATOR_SHARE : SEPARATOR_SHARE;
+    return cells.some(({ status }) => status === "mismatch") ? 2 * SEPARATOR_WIDTH_RATIO : SEPARATOR_WIDTH_RATIO;
   });
-  const totalShare = shares.reduce((sum, share) => sum + share + GAP_SHARE, -GAP_SHARE);
-  const digitWidth = Math.min(maxDigitWidth, availableWidth / totalShare);
-  return { digitWidth, widths: shares.map((share) => share * digitWidth) };
+  const totalRatio = ratios.reduce((sum, ratio) => sum + ratio + GAP_WIDTH_RATIO, -GAP_WIDTH_RATIO);
+  const digitWidth = Math.min(maxDigitWidth, availableWidth / totalRatio);
+  return { digitWidth, widths: ratios.map((ratio) => ratio * digitWidth) };
 }
 
 /** Returns cells that show each digit of `answer` in the mismatch tone. */
@@ -39,7 +39,7 @@ export function DigitTiles({ cells, columns: { digitWidth, widths }, mismatchTon
   const font = { fontSize: Math.min(digitWidth * 1.1, height * 0.6), lineHeight: height * 0.8 };
 
   return (
-    <View style={[styles.row, { gap: digitWidth * GAP_SHARE }]}>
+    <View style={[styles.row, { gap: digitWidth * GAP_WIDTH_RATIO }]}>
       {cells.map(({ character, status }, index) => {
         const size = { width: widths[index], height, borderRadius: digitWidth * 0.24 };
         if (status !== "mismatch") {

@@ -32,7 +32,7 @@ export function RootNavigator() {
     <NavigationContainer theme={theme}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        {/* From iOS 26 a back swipe can start anywhere, and a slip on the pad must not leave the run. */}
+        {/* From iOS 26 a back swipe can start anywhere, and a drag on the pad must not leave the run. */}
         <Stack.Group screenOptions={{ fullScreenGestureEnabled: false }}>
           <Stack.Screen name="Drill" component={DrillScreen} />
           <Stack.Screen name="ExamRun" component={ExamRunScreen} options={{ title: "Exam" }} />

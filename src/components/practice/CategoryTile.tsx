@@ -3,11 +3,12 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/common/AppText";
 import { CATEGORY_NAMES } from "@/components/common/categoryNames";
 import { Chip, ChipButton } from "@/components/common/Chip";
+import { describePack } from "@/components/common/describePack";
 import { IconButton } from "@/components/common/IconButton";
 import { Illustration } from "@/components/common/Illustration";
-import { describePack, usePackDownload } from "@/components/common/packDownload";
 import { ProgressBar } from "@/components/common/ProgressBar";
 import { Touchable } from "@/components/common/Touchable";
+import { usePackDownload } from "@/components/common/usePackDownload";
 import { useAppNavigation } from "@/components/navigation/routes";
 import type { Category, Difficulty } from "@/data/packSchemas";
 import { useIndexRefresh, usePack } from "@/hooks/usePacks";
@@ -41,7 +42,7 @@ export function CategoryTile({ category, width, accuracy, difficulty }: Props) {
   const detail = describePack(pack, installed !== undefined) ?? installedText;
   const downloadText = pack.status === "absent" ? `Download (${formatSize(pack.sizeBytes)})` : undefined;
 
-  function openTile() {
+  function handlePress() {
     if (installed) navigation.navigate("Drill", { request: { type: "category", category } });
     else if (pack.status === "absent" || pack.status === "failed") downloadPack(category);
     else if (pack.status === "offline") refreshIndex();
@@ -57,7 +58,7 @@ export function CategoryTile({ category, width, accuracy, difficulty }: Props) {
       {/* A sibling of the chips, because a screen reader cannot reach a control inside another. */}
       <Touchable
         label={`${english}, ${detail ?? downloadText}`}
-        onPress={openTile}
+        onPress={handlePress}
         style={StyleSheet.absoluteFill}
         pressedStyle={[styles.pressed, { backgroundColor: palette.fill }]}
       />

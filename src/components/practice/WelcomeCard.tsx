@@ -2,20 +2,21 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/common/AppText";
 import { Button } from "@/components/common/Button";
-import { usePackDownload } from "@/components/common/packDownload";
+import { usePackDownload } from "@/components/common/usePackDownload";
+import { isTransferRunning } from "@/data/packStatus";
 import { usePack } from "@/hooks/usePacks";
 import { ON_PLAYER_COLORS } from "@/theme/colors";
 import { formatSize } from "@/utils/formatting";
 
 import { GradientCard } from "./GradientCard";
 
-const { text, highlight, onHighlight, track } = ON_PLAYER_COLORS;
-const BUTTON_TONE = { fill: highlight, onFill: onHighlight, text: highlight, tint: track };
+const { text, highlight, onHighlight } = ON_PLAYER_COLORS;
+const BUTTON_TONE = { fill: highlight, onFill: onHighlight };
 
 export function WelcomeCard() {
   const { pack } = usePack("numbers");
   const downloadPack = usePackDownload();
-  const isTransferring = pack.status === "downloading" || pack.status === "installing";
+  const isTransferring = isTransferRunning(pack);
   const idleLabel = pack.status === "absent" ? `Get Numbers (${formatSize(pack.sizeBytes)})` : "Get Numbers";
 
   return (

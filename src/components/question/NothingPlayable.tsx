@@ -1,7 +1,7 @@
 import { Button } from "@/components/common/Button";
 import { EmptyState } from "@/components/common/EmptyState";
-import { usePackDownload } from "@/components/common/packDownload";
 import { StackScreen } from "@/components/common/Screen";
+import { usePackDownload } from "@/components/common/usePackDownload";
 import { useOpenPractice } from "@/components/navigation/routes";
 import type { Category } from "@/data/packSchemas";
 import { useColors } from "@/theme/useColors";

@@ -10,11 +10,9 @@ import { StorageNotice } from "@/components/common/StorageNotice";
 import { ToastHost } from "@/components/common/ToastHost";
 import { useAppNavigation } from "@/components/navigation/routes";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-import { useLayout } from "@/hooks/useLayout";
 import { ON_PLAYER_COLORS, type Palette } from "@/theme/colors";
-import { CENTERED_COLUMN, SCREEN_MARGIN, SHEET_RADIUS } from "@/theme/metrics";
+import { CENTERED_COLUMN, SCREEN_MARGIN } from "@/theme/metrics";
 import { TABULAR_FIGURES } from "@/theme/typography";
-import { useColors } from "@/theme/useColors";
 
 type Props = { palette: Palette; title?: string; position?: { number: number; count: number }; children?: ReactNode };
 
@@ -67,36 +65,11 @@ export function PlayerScreen({ palette, title, position, children }: Props) {
   );
 }
 
-/** The card at the bottom of a PlayerScreen. With `contentHeight` it keeps its size whatever it shows. */
-export function PlayerSheet({ contentHeight, children }: { contentHeight?: number; children: ReactNode }) {
-  const { isCompact } = useLayout();
-  const { bottom } = useSafeAreaInsets();
-  return (
-    <View
-      style={[
-        styles.sheet,
-        contentHeight === undefined && styles.shrinkable,
-        { backgroundColor: useColors().card, paddingBottom: Math.max(bottom, isCompact ? 10 : SCREEN_MARGIN) },
-      ]}
-    >
-      <View style={[styles.sheetContent, { height: contentHeight }]}>{children}</View>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  header: { ...CENTERED_COLUMN, flexDirection: "row", alignItems: "center", paddingLeft: 8, paddingRight: 8 },
+  header: { ...CENTERED_COLUMN, flexDirection: "row", alignItems: "center", paddingHorizontal: 8 },
   side: { width: 76 },
   title: { flex: 1 },
   position: { ...TABULAR_FIGURES, textAlign: "right", paddingRight: SCREEN_MARGIN - 8 },
   progress: { ...CENTERED_COLUMN, paddingHorizontal: SCREEN_MARGIN },
-  sheet: {
-    ...CENTERED_COLUMN,
-    borderTopLeftRadius: SHEET_RADIUS,
-    borderTopRightRadius: SHEET_RADIUS,
-    overflow: "hidden",
-  },
-  shrinkable: { flexShrink: 1 },
-  sheetContent: { flexShrink: 1, paddingHorizontal: SCREEN_MARGIN },
 });

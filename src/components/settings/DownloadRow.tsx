@@ -5,11 +5,12 @@ import { BottomSheet } from "@/components/common/BottomSheet";
 import { Button } from "@/components/common/Button";
 import { CATEGORY_NAMES } from "@/components/common/categoryNames";
 import { ChipButton } from "@/components/common/Chip";
+import { describePack } from "@/components/common/describePack";
 import { IconButton } from "@/components/common/IconButton";
 import { ListRow } from "@/components/common/ListRow";
-import { describePack, usePackDownload } from "@/components/common/packDownload";
+import { usePackDownload } from "@/components/common/usePackDownload";
 import type { Category } from "@/data/packSchemas";
-import type { InstalledPack } from "@/data/packStatus";
+import { isTransferRunning, type InstalledPack } from "@/data/packStatus";
 import { usePack } from "@/hooks/usePacks";
 import { useServices } from "@/hooks/useServices";
 import { useColors } from "@/theme/useColors";
@@ -27,7 +28,6 @@ export function DownloadRow({ category }: Props) {
   const name = CATEGORY_NAMES[category].english;
   const tone = colors.categories[category];
   const startDownload = () => downloadPack(category);
-  const isTransferring = pack.status === "downloading" || pack.status === "installing";
   const installedText = installed && `${formatSize(installed.sizeBytes)} · ${formatCount(installed.itemCount, "clip")}`;
   const absentText = pack.status === "absent" ? `Not downloaded · ${formatSize(pack.sizeBytes)}` : undefined;
 
@@ -62,7 +62,7 @@ export function DownloadRow({ category }: Props) {
                 onPress={() => packInstaller.cancelTransfer(category)}
               />
             )}
-            {installed && !isTransferring && (
+            {installed && !isTransferRunning(pack) && (
               <IconButton
                 icon="trash"
                 size={17}

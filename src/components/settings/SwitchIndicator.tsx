@@ -8,7 +8,7 @@ type Props = { isOn: boolean };
 
 const SLIDE: CSSTransitionProperties = { transitionProperty: "transform", transitionDuration: 150 };
 
-/** Only the picture of a switch: its whole row is the control, because a switch alone is too small a target. */
+/** Not interactive: its whole row is the control, because a switch alone is too small a target. */
 export function SwitchIndicator({ isOn }: Props) {
   const { brand, strongControl, secondaryText } = useColors();
   const slide = useMotion(SLIDE);

@@ -10,7 +10,7 @@ import { ChartFrame, type ChartProps } from "./ChartFrame";
 type Props = ChartProps & { dailyGoal: number };
 
 const HEIGHT = 64;
-const BAR_SHARE = 0.68;
+const BAR_WIDTH_RATIO = 0.68;
 const MIN_BAR_HEIGHT = 3;
 
 export function AnswerCountChart({ dailyGoal, ...props }: Props) {
@@ -33,9 +33,9 @@ export function AnswerCountChart({ dailyGoal, ...props }: Props) {
             return (
               <Rect
                 key={localDate}
-                x={(index + (1 - BAR_SHARE) / 2) * slotWidth}
+                x={(index + (1 - BAR_WIDTH_RATIO) / 2) * slotWidth}
                 y={HEIGHT - height}
-                width={slotWidth * BAR_SHARE}
+                width={slotWidth * BAR_WIDTH_RATIO}
                 height={height}
                 rx={2}
                 fill={goalMet ? colors.brand.fill : colors.mutedBar}

@@ -5,7 +5,7 @@ import { Section } from "@/components/common/Section";
 import { useResponseTimes } from "@/hooks/useProgress";
 import { useColors } from "@/theme/useColors";
 
-function formatSeconds(durationMs: number | null = null): string {
+function formatSeconds(durationMs: number | null): string {
   return durationMs === null ? "—" : `${(durationMs / 1000).toFixed(1)} s`;
 }
 
@@ -13,8 +13,8 @@ export function AnswerTimeCard() {
   const colors = useColors();
   const times = useResponseTimes();
   const figures = [
-    { label: "This week", value: formatSeconds(times?.thisWeekMs) },
-    { label: "Last week", value: formatSeconds(times?.lastWeekMs) },
+    { label: "This week", value: formatSeconds(times?.thisWeekMs ?? null) },
+    { label: "Last week", value: formatSeconds(times?.lastWeekMs ?? null) },
   ];
   return (
     <Section title="Answer time">

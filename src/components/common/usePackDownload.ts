@@ -1,7 +1,6 @@
 import type { Category } from "@/data/packSchemas";
-import type { PackFailure, PackStatus } from "@/data/packStatus";
+import type { PackFailure } from "@/data/packStatus";
 import { useServices } from "@/hooks/useServices";
-import { formatSize } from "@/utils/formatting";
 
 import { CATEGORY_NAMES } from "./categoryNames";
 
@@ -13,26 +12,6 @@ const FAILURE_MESSAGES: Record<PackFailure, string> = {
   tooLarge: "This pack is too large for this version of Halbacht.",
   foreignUrl: "This pack isn’t on Halbacht’s server, so it wasn’t downloaded.",
 };
-
-/** Returns what is happening to a pack, or undefined while it is at rest. */
-export function describePack(pack: PackStatus, isInstalled: boolean): string | undefined {
-  switch (pack.status) {
-    case "checking":
-      return "Checking…";
-    case "offline":
-      return "Connect to download";
-    case "downloading":
-      if (pack.sizeBytes === 0) return "Connecting…";
-      return `${Math.floor((pack.downloadedBytes * 100) / pack.sizeBytes)}% of ${formatSize(pack.sizeBytes)}`;
-    case "installing":
-      return "Installing…";
-    case "failed":
-      if (pack.failure === "diskFull") return "Not enough space";
-      return isInstalled ? "Update failed" : "Download failed";
-    default:
-      return undefined;
-  }
-}
 
 /** Returns a function that installs a pack and tells the learner why that failed, if it does. */
 export function usePackDownload(): (category: Category) => void {
