@@ -80,7 +80,9 @@ describe("3. the amount 12,50", () => {
 });
 
 test("4. two correct reviews clear a mistake", async () => {
-  const app = await renderWithPacks([[NUMBER_ITEM]], (earlier) => recordAnswers(earlier, { userAnswer: "74" }));
+  const app = await renderWithPacks([[NUMBER_ITEM]], (earlierLaunch) =>
+    recordAnswers(earlierLaunch, { userAnswer: "74" }),
+  );
   await startReview();
   await answerCorrectly(app);
   await pressAfterDelay("Again");
@@ -94,8 +96,8 @@ test("4. two correct reviews clear a mistake", async () => {
 
 describe("5. a streak of 3 that ended yesterday", () => {
   test.each([1, 2])("is 4 after answer %i of today", async (answerCount) => {
-    const app = await renderWithPacks([createItems(3)], async (earlier) => {
-      for (const daysAgo of [3, 2, 1]) await recordAnswers(earlier, { daysAgo });
+    const app = await renderWithPacks([createItems(3)], async (earlierLaunch) => {
+      for (const daysAgo of [3, 2, 1]) await recordAnswers(earlierLaunch, { daysAgo });
     });
     expect(getStreak()).toHaveAccessibleName(/^Streak: 3 days/);
 
@@ -108,8 +110,8 @@ describe("5. a streak of 3 that ended yesterday", () => {
 });
 
 test("6. a streak that ended three days ago shows 0 and restarts at 1", async () => {
-  await renderWithPacks([[NUMBER_ITEM]], async (earlier) => {
-    for (const daysAgo of [4, 3]) await recordAnswers(earlier, { daysAgo });
+  await renderWithPacks([[NUMBER_ITEM]], async (earlierLaunch) => {
+    for (const daysAgo of [4, 3]) await recordAnswers(earlierLaunch, { daysAgo });
   });
   expect(getStreak()).toHaveAccessibleName(/^Streak: 0 days/);
 
@@ -230,9 +232,9 @@ describe("10. a connection that drops during a download", () => {
 });
 
 test("11. 20 answers across two days are two points with their accuracy", async () => {
-  const app = await renderWithPacks([createItems(10)], async (earlier) => {
-    await recordAnswers(earlier, { daysAgo: 1, count: 7 });
-    await recordAnswers(earlier, { daysAgo: 1, count: 3, userAnswer: "74" });
+  const app = await renderWithPacks([createItems(10)], async (earlierLaunch) => {
+    await recordAnswers(earlierLaunch, { daysAgo: 1, count: 7 });
+    await recordAnswers(earlierLaunch, { daysAgo: 1, count: 3, userAnswer: "74" });
   });
   await startDrill("Numbers");
   await answerCorrectly(app, 9);
@@ -245,7 +247,7 @@ test("11. 20 answers across two days are two points with their accuracy", async 
 });
 
 test("12. Reset empties statistics, mistakes and streak, and keeps the packs", async () => {
-  await renderWithPacks([[NUMBER_ITEM]], (earlier) => recordAnswers(earlier, { userAnswer: "74" }));
+  await renderWithPacks([[NUMBER_ITEM]], (earlierLaunch) => recordAnswers(earlierLaunch, { userAnswer: "74" }));
   await resetProgress();
 
   expect(getStreak()).toHaveAccessibleName(/^Streak: 0 days/);

@@ -8,7 +8,7 @@ import { openTab, pressButton, selectRadio, waitMs } from "./userActions";
 
 const KEY_LABELS: Record<string, string> = { ".": "Dot", ":": "Colon", ",": "Comma", " ": "Space" };
 
-/** Sends the events of a finger for each character. */
+/** Sends touchStart and press for each character. */
 export function typeKeys(text: string): void {
   for (const character of text) {
     const key = screen.getByLabelText(KEY_LABELS[character] ?? character);

@@ -34,7 +34,7 @@ export async function launchWithPacks(packs: ClipItem[][]): Promise<TestApp> {
   return app;
 }
 
-/** Terminates the app and launches it on what it has stored, with all storage faults lifted. */
+/** Terminates the app and launches it on what it has stored, with all storage faults cleared. */
 export function relaunchApp({ fakes }: Pick<TestApp, "fakes">): Promise<TestApp> {
   // clearAllTimers also rewinds the clock.
   const now = Date.now();
@@ -63,8 +63,8 @@ export function recordAnswer(
   return app.sessionRecorder.recordAttempt({ sessionId, mode }, answer, { replays: 0, speed: 1, responseMs: 0 });
 }
 
-/** Holds the next call of an asynchronous method until the returned function is called. */
-export function holdNextCall<K extends string>(
+/** Blocks the next call of an asynchronous method until the returned function is called. */
+export function blockNextCall<K extends string>(
   target: Record<K, (...args: never[]) => Promise<unknown>>,
   methodName: K,
 ): () => Promise<void> {

@@ -88,12 +88,18 @@ test.each([
   expect((await sendRequest(path)).status).toBe(404);
 });
 
-test("an archive that is published later is served, and its earlier 404 is not immutable", async () => {
-  const path = "/packs/times-v2.zip";
-  const { status, headers } = await sendRequest(path);
+test("the 404 of a missing archive is not immutable", async () => {
+  const { status, headers } = await sendRequest("/packs/dates-v1.zip");
+
   expect([status, headers["cache-control"]]).toEqual([404, undefined]);
+});
+
+test("an archive that is published after a 404 is served", async () => {
+  const path = "/packs/times-v2.zip";
+  await sendRequest(path);
 
   writeFileSync(join(rootDirectory, path), "update");
+
   expect((await sendRequest(path)).body).toBe("update");
 });
 

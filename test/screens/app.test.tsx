@@ -41,7 +41,7 @@ describe("a failed write", () => {
     expect(screen.getByText(NOTICE)).toBeOnTheScreen();
   });
 
-  test("is announced once, although covered screens hold the notice too", async () => {
+  test("is announced once, although unfocused screens render the notice too", async () => {
     const app = await renderWithPacks([[NUMBER_ITEM]]);
     await startDrill("Numbers");
     await setDeviceState(app, { isScreenReaderOn: true });
@@ -64,10 +64,10 @@ describe("a failed write", () => {
 describe("a corrupt value", () => {
   const NOTICE = /^Part of your saved data was damaged/;
   const renderWithCorruptStreak = () =>
-    renderWithPacks([[NUMBER_ITEM]], async (earlier) => {
-      await recordAnswers(earlier);
-      await earlier.records.waitUntilWritten();
-      earlier.fakes.keyValueStore.entries.set(STREAK_RECORD.key, "{");
+    renderWithPacks([[NUMBER_ITEM]], async (earlierLaunch) => {
+      await recordAnswers(earlierLaunch);
+      await earlierLaunch.records.waitUntilWritten();
+      earlierLaunch.fakes.keyValueStore.entries.set(STREAK_RECORD.key, "{");
     });
 
   test("is reported while the other records load", async () => {
@@ -86,9 +86,9 @@ describe("a corrupt value", () => {
 });
 
 test("an unreadable record is reported, and shown after Retry", async () => {
-  const app = await renderWithPacks([[NUMBER_ITEM]], async (earlier) => {
-    await recordAnswers(earlier);
-    earlier.fakes.keyValueStore.unreadableKeys.add(STREAK_RECORD.key);
+  const app = await renderWithPacks([[NUMBER_ITEM]], async (earlierLaunch) => {
+    await recordAnswers(earlierLaunch);
+    earlierLaunch.fakes.keyValueStore.unreadableKeys.add(STREAK_RECORD.key);
   });
   expect(screen.getByText(/^Some of your progress couldn’t be read/)).toBeOnTheScreen();
 

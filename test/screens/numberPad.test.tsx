@@ -30,7 +30,7 @@ test.each([
   expect(screen.getByText(expectedHint)).toBeOnTheScreen();
 });
 
-test("a key types when the finger lands, and not again when it lifts", async () => {
+test("a key types on touchStart, and not again on press", async () => {
   await openPad();
   fireEvent(getButton("4"), "touchStart");
   expect(getAnswerField()).toHaveAccessibleName("Your answer: 4");
@@ -39,7 +39,7 @@ test("a key types when the finger lands, and not again when it lifts", async () 
   expect(getAnswerField()).toHaveAccessibleName("Your answer: 4");
 });
 
-test("a second thumb types while the first is still down", async () => {
+test("a second touch types before the first has ended", async () => {
   await openPad();
   fireEvent(getButton("4"), "touchStart");
   fireEvent(getButton("7"), "touchStart");
@@ -48,7 +48,7 @@ test("a second thumb types while the first is still down", async () => {
   expect(getAnswerField()).toHaveAccessibleName("Your answer: 47");
 });
 
-test("a touch that slid off a key does not swallow a later activation", async () => {
+test("a touch that slid off a key does not suppress a later activation", async () => {
   await openPad();
   fireEvent(getButton("4"), "touchStart");
   fireEvent(getButton("4"), "touchEnd");

@@ -31,7 +31,7 @@ async function renderFirstLaunch(serverMode = "normal") {
 }
 
 describe("first launch", () => {
-  test("the welcome card downloads Numbers and then makes way for the streak", async () => {
+  test("the welcome card downloads Numbers and then disappears", async () => {
     await renderFirstLaunch();
     expect(getHeading(WELCOME_TITLE)).toBeOnTheScreen();
 
@@ -141,9 +141,9 @@ describe("a newer pack version", () => {
 });
 
 test("a card shows its item count and accuracy", async () => {
-  await renderWithPacks([createItems(4)], async (earlier) => {
-    await recordAnswers(earlier, { count: 2 });
-    await recordAnswers(earlier, { userAnswer: "1" });
+  await renderWithPacks([createItems(4)], async (earlierLaunch) => {
+    await recordAnswers(earlierLaunch, { count: 2 });
+    await recordAnswers(earlierLaunch, { userAnswer: "1" });
   });
 
   expect(getButton("Numbers, 4 clips · 67%")).toBeOnTheScreen();
@@ -165,7 +165,7 @@ test("the difficulty is remembered across launches and filters the drill", async
 describe("the suggested cause", () => {
   const SUGGESTION = /^Practice Swapped digits/;
   const renderWithSwaps = (count) =>
-    renderWithPacks([[NUMBER_ITEM]], (earlier) => recordAnswers(earlier, { userAnswer: "74", count }));
+    renderWithPacks([[NUMBER_ITEM]], (earlierLaunch) => recordAnswers(earlierLaunch, { userAnswer: "74", count }));
 
   test("is absent after two errors", async () => {
     await renderWithSwaps(2);
@@ -184,7 +184,7 @@ describe("the suggested cause", () => {
 describe("today's count", () => {
   async function renderBeforeMidnight() {
     jest.setSystemTime(new Date("2027-01-15T23:59:50"));
-    const app = await renderWithPacks([[NUMBER_ITEM]], (earlier) => recordAnswers(earlier, { count: 3 }));
+    const app = await renderWithPacks([[NUMBER_ITEM]], (earlierLaunch) => recordAnswers(earlierLaunch, { count: 3 }));
     expect(screen.getByLabelText("3 of 20 answers today")).toBeOnTheScreen();
     return app;
   }

@@ -7,16 +7,16 @@ import { recordAnswers } from "../recordHistory";
 import { renderWithPacks } from "../renderApp";
 import { answerCorrectly, pressAfterDelay, startReview, submitAnswer } from "../runActions";
 import { MONEY_ITEM, NUMBER_ITEM } from "../sampleItems";
-import { holdNextCall } from "../serviceHarness";
+import { blockNextCall } from "../serviceHarness";
 import { flushUpdates, getButton, getHeading, openTab, pressButton, queryButton } from "../userActions";
 
 const NUMBER_ROW = /^47, /;
 
 async function openReview(prepare) {
-  const app = await renderWithPacks([[NUMBER_ITEM], [MONEY_ITEM]], async (earlier) => {
-    await recordAnswers(earlier, { item: NUMBER_ITEM, userAnswer: "74", count: 2, daysAgo: 9 });
-    await recordAnswers(earlier, { item: MONEY_ITEM, userAnswer: "1", daysAgo: 1 });
-    await prepare?.(earlier);
+  const app = await renderWithPacks([[NUMBER_ITEM], [MONEY_ITEM]], async (earlierLaunch) => {
+    await recordAnswers(earlierLaunch, { item: NUMBER_ITEM, userAnswer: "74", count: 2, daysAgo: 9 });
+    await recordAnswers(earlierLaunch, { item: MONEY_ITEM, userAnswer: "1", daysAgo: 1 });
+    await prepare?.(earlierLaunch);
   });
   await openTab("Review");
   return app;
@@ -67,7 +67,7 @@ describe("the list", () => {
 
   test("does not start a clip that loads after another tab opens", async () => {
     const { audioPlayer, fileStore } = await openReview();
-    const releaseManifest = holdNextCall(fileStore, "readText");
+    const releaseManifest = blockNextCall(fileStore, "readText");
     await pressButton(NUMBER_ROW);
     await openTab("Exam");
 
@@ -135,7 +135,9 @@ describe("a mistake whose pack is deleted", () => {
   });
 
   test("disables Review all if no other is left", async () => {
-    await openReview((earlier) => Promise.all(["numbers", "money"].map(earlier.packInstaller.uninstallPack)));
+    await openReview((earlierLaunch) =>
+      Promise.all(["numbers", "money"].map(earlierLaunch.packInstaller.uninstallPack)),
+    );
 
     expect(getButton("Review all")).toBeDisabled();
   });
@@ -143,9 +145,9 @@ describe("a mistake whose pack is deleted", () => {
 
 test("Review all asks the 20 oldest mistakes, oldest first", async () => {
   const items = createItems(MAX_REVIEW_LENGTH + 2).reverse();
-  const app = await renderWithPacks([items], async (earlier) => {
+  const app = await renderWithPacks([items], async (earlierLaunch) => {
     for (const [index, item] of items.entries()) {
-      await recordAnswers(earlier, { item, userAnswer: "0", daysAgo: items.length - index });
+      await recordAnswers(earlierLaunch, { item, userAnswer: "0", daysAgo: items.length - index });
     }
   });
   await startReview();
@@ -159,10 +161,10 @@ test("Review all asks the 20 oldest mistakes, oldest first", async () => {
 });
 
 test("a review whose pack has an invalid manifest offers to download it again", async () => {
-  await renderWithPacks([[NUMBER_ITEM]], async (earlier) => {
-    await recordAnswers(earlier, { userAnswer: "74" });
-    const { directory } = earlier.packLibrary.state.getState().numbers;
-    await earlier.fakes.fileStore.writeText(`${directory}/items.json`, "");
+  await renderWithPacks([[NUMBER_ITEM]], async (earlierLaunch) => {
+    await recordAnswers(earlierLaunch, { userAnswer: "74" });
+    const { directory } = earlierLaunch.packLibrary.state.getState().numbers;
+    await earlierLaunch.fakes.fileStore.writeText(`${directory}/items.json`, "");
   });
 
   await startReview();

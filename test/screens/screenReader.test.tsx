@@ -9,9 +9,9 @@ import { recordAnswer } from "../serviceHarness";
 import { getHeading, pressButton, waitMs } from "../userActions";
 
 function renderWithScreenReader(items, prepare) {
-  return renderWithPacks([items], (earlier) => {
-    earlier.fakes.deviceState.setState({ isScreenReaderOn: true });
-    return prepare?.(earlier);
+  return renderWithPacks([items], (earlierLaunch) => {
+    earlierLaunch.fakes.deviceState.setState({ isScreenReaderOn: true });
+    return prepare?.(earlierLaunch);
   });
 }
 
@@ -57,9 +57,9 @@ test("a whole drill announces each verdict and the score", async () => {
 });
 
 test("a whole review announces the verdict and then the cleared mistake", async () => {
-  const app = await renderWithScreenReader([NUMBER_ITEM], async (earlier) => {
-    await recordAnswer(earlier, { correct: false });
-    await recordAnswer(earlier, { mode: "review" });
+  const app = await renderWithScreenReader([NUMBER_ITEM], async (earlierLaunch) => {
+    await recordAnswer(earlierLaunch, { correct: false });
+    await recordAnswer(earlierLaunch, { mode: "review" });
   });
   await startReview();
   await playAndAnswer(app);

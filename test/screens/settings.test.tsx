@@ -44,7 +44,7 @@ describe("practice settings", () => {
   });
 
   test("the daily goal drives the ring on Practice", async () => {
-    await openSettings((earlier) => recordAnswers(earlier, { count: 10 }));
+    await openSettings((earlierLaunch) => recordAnswers(earlierLaunch, { count: 10 }));
     await pressButton("Lower daily goal from 20");
     await pressButton("Back");
 
@@ -125,7 +125,7 @@ describe("downloads", () => {
 
 describe("Reset", () => {
   async function typeConfirmation(text) {
-    const app = await openSettings((earlier) => recordAnswers(earlier));
+    const app = await openSettings((earlierLaunch) => recordAnswers(earlierLaunch));
     await pressButton("Reset all progress");
     fireEvent.changeText(screen.getByLabelText("Type RESET to confirm"), text);
     return app;

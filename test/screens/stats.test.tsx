@@ -11,8 +11,8 @@ import { getHeading, openTab, pressButton, queryHeading, resetProgress } from ".
 
 /** `history` holds the arguments of recordAnswers, oldest first. */
 async function openStats(history, packs = [[NUMBER_ITEM]]) {
-  const app = await renderWithPacks(packs, async (earlier) => {
-    for (const answers of history) await recordAnswers(earlier, answers);
+  const app = await renderWithPacks(packs, async (earlierLaunch) => {
+    for (const answers of history) await recordAnswers(earlierLaunch, answers);
   });
   await openTab("Stats");
   return app;

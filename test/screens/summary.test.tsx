@@ -26,15 +26,15 @@ async function finishFailedDrill() {
 }
 
 async function meetDailyGoal() {
-  await renderWithPacks([[NUMBER_ITEM]], (earlier) => recordAnswers(earlier, { count: 19 }));
+  await renderWithPacks([[NUMBER_ITEM]], (earlierLaunch) => recordAnswers(earlierLaunch, { count: 19 }));
   await startDrill("Numbers");
   await submitAnswer("47");
 }
 
 async function clearMistake() {
-  await renderWithPacks([[NUMBER_ITEM]], async (earlier) => {
-    await recordAnswer(earlier, { correct: false });
-    await recordAnswer(earlier, { mode: "review" });
+  await renderWithPacks([[NUMBER_ITEM]], async (earlierLaunch) => {
+    await recordAnswer(earlierLaunch, { correct: false });
+    await recordAnswer(earlierLaunch, { mode: "review" });
   });
   await startReview();
   await submitAnswer("47");

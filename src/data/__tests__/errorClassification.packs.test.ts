@@ -2,6 +2,7 @@ import * as fc from "fast-check";
 
 import { readCommittedItems } from "../../../test/readCommittedItems";
 import { isAnswerCorrect } from "../answers";
+import { DRILL_LENGTH } from "../clipSelection";
 import { canErrorOccur, classifyError, diagnoseError } from "../errorClassification";
 import type { ErrorCause } from "../errorTypes";
 import { CATEGORIES, type Category } from "../packSchemas";
@@ -9,7 +10,6 @@ import { listSpokenAnswers } from "../spokenAnswers";
 import { generateErrors } from "./generateErrors";
 
 const RUN_OPTIONS = { seed: 730, numRuns: 100 };
-const DRILL_LENGTH = 10;
 
 const NUMBER_WORD_CAUSES = ["digitInversion", "teenTenConfusion", "twoThreeConfusion"] as const;
 const CAUSES_BY_CATEGORY: Record<Category, ErrorCause[]> = {

@@ -1,6 +1,6 @@
 import { createItems } from "../../../test/createClips";
 import { FAKE_DURATION_MS } from "../../../test/fakeAudioPlayer";
-import { advanceTime, holdNextCall, installFakeClock } from "../../../test/serviceHarness";
+import { advanceTime, blockNextCall, installFakeClock } from "../../../test/serviceHarness";
 import { readStoredProgress } from "../../../test/storedProgress";
 import { COMPLETION_GRACE_MS, LOAD_TIMEOUT_MS } from "../clipPlayer";
 import { startDrill } from "../drillRun";
@@ -26,7 +26,7 @@ describe.each([
     return run;
   }
 
-  test('shows "Clip unavailable" and plays a spare', async () => {
+  test('shows "Clip unavailable" and plays a replacement', async () => {
     const { app, listPlayedAnswers } = await startWithFault();
 
     expect(getToastMessage(app)).toBe("Clip unavailable");
@@ -81,7 +81,7 @@ test("the failure of one clip does not skip the following question", async () =>
 
 test("a preload that outlasts the load timeout still plays", async () => {
   const { app, drill, listPlayedAnswers } = await startTestDrill();
-  const releasePreload = holdNextCall(app.fakes.fileStore, "getUri");
+  const releasePreload = blockNextCall(app.fakes.fileStore, "getUri");
   answerAndAdvance(drill);
   await advanceTime(2 * LOAD_TIMEOUT_MS);
   await releasePreload();

@@ -137,32 +137,54 @@ test("an unplayable clip is replaced and not scored", async () => {
   expect([listPlayedAnswers(), listUserAnswers(exam)]).toEqual([["4"], []]);
 });
 
-test("a completed exam stores its result and joins the history", async () => {
-  const { app, exam } = await startTestExam({ length: 2 });
-  exam.submitAnswer("numbers-1", "1");
-  exam.submitAnswer("numbers-2", "20");
-  await advanceTime();
-  expect(exam.state.getState().isResultSaved).toBe(true);
-  exam.dispose();
-  const { records } = await relaunchApp(app);
+describe("a completed exam", () => {
+  async function completeExam() {
+    const { app, exam } = await startTestExam({ length: 2 });
+    exam.submitAnswer("numbers-1", "1");
+    exam.submitAnswer("numbers-2", "20");
+    await advanceTime();
+    expect(exam.state.getState().isResultSaved).toBe(true);
+    exam.dispose();
+    const { records } = await relaunchApp(app);
+    return { records, sessionId: exam.sessionId };
+  }
 
-  expect(await readLog(records, EXAM_LOG)).toMatchObject([{ id: exam.sessionId, total: 2, correct: 1 }]);
-  expect(await records.read(getExamResultRecord(exam.sessionId))).toMatchObject({
-    tallies: { numbers: { answered: 2, correct: 1 } },
-    wrongAnswers: [{ item: { answer: "2" }, userAnswer: "20" }],
+  test("is added to the history", async () => {
+    const { records, sessionId } = await completeExam();
+
+    expect(await readLog(records, EXAM_LOG)).toMatchObject([{ id: sessionId, total: 2, correct: 1 }]);
+  });
+
+  test("stores its result", async () => {
+    const { records, sessionId } = await completeExam();
+
+    expect(await records.read(getExamResultRecord(sessionId))).toMatchObject({
+      tallies: { numbers: { answered: 2, correct: 1 } },
+      wrongAnswers: [{ item: { answer: "2" }, userAnswer: "20" }],
+    });
   });
 });
 
-test("an abandoned exam keeps its attempts, scores nothing more and stays out of the history", async () => {
-  const { app, exam } = await startTestExam();
-  exam.submitAnswer("numbers-1", "1");
-  await advanceTime();
-  exam.dispose();
-  await advanceTime(HOUR_MS);
+describe("an abandoned exam", () => {
+  async function abandonExam() {
+    const { app, exam } = await startTestExam();
+    exam.submitAnswer("numbers-1", "1");
+    await advanceTime();
+    exam.dispose();
+    await advanceTime(HOUR_MS);
+    return app;
+  }
 
-  expect(await readStoredProgress(app)).toMatchObject({
-    attempts: [{ itemId: "numbers-1" }],
-    sessions: [{ status: "abandoned" }],
+  test("keeps exactly the attempts made before it was abandoned", async () => {
+    expect(await readStoredProgress(await abandonExam())).toMatchObject({
+      attempts: [{ itemId: "numbers-1" }],
+      sessions: [{ status: "abandoned" }],
+    });
   });
-  expect(await readLog(app.records, EXAM_LOG)).toEqual([]);
+
+  test("is not added to the history", async () => {
+    const { records } = await abandonExam();
+
+    expect(await readLog(records, EXAM_LOG)).toEqual([]);
+  });
 });

@@ -6,7 +6,7 @@ import { createItems } from "../../../test/createClips";
 import { createFakes } from "../../../test/createFakes";
 import {
   advanceTime,
-  holdNextCall,
+  blockNextCall,
   installFakeClock,
   launchApp,
   launchWithPacks,
@@ -124,7 +124,7 @@ test("six downloads run at once and are extracted one at a time", async () => {
   const app = await launchApp(
     createFakes(CATEGORIES.map((category) => createItems(2, { category, answerFormat: "number" }))),
   );
-  const releaseUnzip = holdNextCall(app.fakes.fileStore, "unzip");
+  const releaseUnzip = blockNextCall(app.fakes.fileStore, "unzip");
   for (const category of CATEGORIES) void app.packInstaller.installPack(category);
   await advanceTime();
   expect(Object.values(app.packInstaller.transfers.getState())).toEqual(Array(6).fill({ status: "installing" }));
@@ -142,7 +142,7 @@ describe("during an update", () => {
 
   async function actDuringStep(dependencyName, methodName, action) {
     const app = await launchWithUpdate();
-    const releaseStep = holdNextCall(app.fakes[dependencyName], methodName);
+    const releaseStep = blockNextCall(app.fakes[dependencyName], methodName);
     void installPack(app);
     await advanceTime();
     void action(app);
@@ -188,7 +188,7 @@ describe("during an update", () => {
 
 test("a slow deletion does not hide a pack that is installed meanwhile", async () => {
   const app = await launchWithUpdate();
-  const releaseRemoval = holdNextCall(app.fakes.fileStore, "remove");
+  const releaseRemoval = blockNextCall(app.fakes.fileStore, "remove");
   void app.packLibrary.deletePack("numbers");
   void installPack(app);
   await advanceTime();

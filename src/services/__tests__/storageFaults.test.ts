@@ -8,7 +8,7 @@ import { createFakes } from "../../../test/createFakes";
 import { createFakeKeyValueStore } from "../../../test/fakeKeyValueStore";
 import {
   advanceTime,
-  holdNextCall,
+  blockNextCall,
   installFakeClock,
   launchApp,
   recordAnswer,
@@ -30,11 +30,11 @@ async function launchWithOneAnswer() {
   return { ...app, sessionId };
 }
 
-/** Relaunches, so that no record is cached, after `damageStore` has changed the stored data. */
-async function launchWithDamage(damageStore) {
+/** Relaunches, so that no record is cached, after `injectFault` has changed the stored data. */
+async function launchWithStorageFault(injectFault) {
   const { fakes } = await launchWithOneAnswer();
   const keyValueStore = createFakeKeyValueStore(fakes.keyValueStore.entries);
-  damageStore(keyValueStore);
+  injectFault(keyValueStore);
   return launchApp({ ...fakes, keyValueStore });
 }
 
@@ -66,10 +66,10 @@ async function terminateAfterEachWrite(action) {
 }
 
 describe("termination", () => {
-  const answerWrongly = (app) => recordAnswer(app, { sessionId: app.sessionId, correct: false });
+  const recordWrongAnswer = (app) => recordAnswer(app, { sessionId: app.sessionId, correct: false });
 
   test("an answer is missing from all records before its first write, and in all records after it", async () => {
-    const [beforeFirstWrite, ...afterFirstWrite] = await terminateAfterEachWrite(answerWrongly);
+    const [beforeFirstWrite, ...afterFirstWrite] = await terminateAfterEachWrite(recordWrongAnswer);
 
     expect(await countAnswers(beforeFirstWrite)).toEqual([1, 1, 1, 1, 1]);
     for (const app of afterFirstWrite) expect(await countAnswers(app)).toEqual([2, 2, 2, 2, 2]);
@@ -84,17 +84,20 @@ describe("termination", () => {
     for (const app of afterFirstWrite) expect(listStoredKeys(app, "progress/")).toEqual([]);
   });
 
-  test.each([0, 1, 2, 5, 9, 10, 11, 12])("a second termination after %i writes of the replay", async (writeCount) => {
-    const app = await launchWithOneAnswer();
-    app.fakes.keyValueStore.remainingWriteCount = 3;
-    await answerWrongly(app);
-    await app.records.waitUntilWritten();
-    const keyValueStore = createFakeKeyValueStore(app.fakes.keyValueStore.entries);
-    keyValueStore.remainingWriteCount = writeCount;
-    const replayingApp = await launchApp({ ...app.fakes, keyValueStore });
+  test.each([0, 1, 2, 5, 9, 10, 11, 12])(
+    "a second termination after %i writes of the replay loses no answer",
+    async (writeCount) => {
+      const app = await launchWithOneAnswer();
+      app.fakes.keyValueStore.remainingWriteCount = 3;
+      await recordWrongAnswer(app);
+      await app.records.waitUntilWritten();
+      const keyValueStore = createFakeKeyValueStore(app.fakes.keyValueStore.entries);
+      keyValueStore.remainingWriteCount = writeCount;
+      const replayingApp = await launchApp({ ...app.fakes, keyValueStore });
 
-    expect(await countAnswers(await relaunchApp(replayingApp))).toEqual([2, 2, 2, 2, 2]);
-  });
+      expect(await countAnswers(await relaunchApp(replayingApp))).toEqual([2, 2, 2, 2, 2]);
+    },
+  );
 
   test("a session that is active at launch becomes abandoned", async () => {
     const { sessions } = await readStoredProgress(await relaunchApp(await launchWithOneAnswer()));
@@ -138,13 +141,14 @@ describe("a failing write", () => {
 
 test("an answer does not wait for a write", async () => {
   const app = await launchApp();
-  holdNextCall(app.fakes.keyValueStore, "setItem");
+  blockNextCall(app.fakes.keyValueStore, "setItem");
 
   expect(await recordAnswer(app, { correct: false })).toMatchObject({ isNewMistake: true });
 });
 
 describe("a failing read", () => {
-  const launchWithUnreadableStreak = () => launchWithDamage((store) => store.unreadableKeys.add(STREAK_RECORD.key));
+  const launchWithUnreadableStreak = () =>
+    launchWithStorageFault((store) => store.unreadableKeys.add(STREAK_RECORD.key));
 
   async function restoreReads(app) {
     app.fakes.keyValueStore.unreadableKeys.clear();
@@ -211,7 +215,7 @@ describe("a failing read", () => {
   });
 
   test("does not lose a postponed setting to a Reset", async () => {
-    const app = await launchWithDamage((store) => store.unreadableKeys.add("progress/daily-stats/2027-01"));
+    const app = await launchWithStorageFault((store) => store.unreadableKeys.add("progress/daily-stats/2027-01"));
     void app.settingsService.updateSettings({ dailyGoal: 50 });
     await advanceTime();
     await app.settingsService.resetProgress();
@@ -220,7 +224,7 @@ describe("a failing read", () => {
   });
 
   test.each(["schema-version", "journal"])("of %s stops the launch", async (key) => {
-    await expect(launchWithDamage((store) => store.unreadableKeys.add(key))).rejects.toThrow(key);
+    await expect(launchWithStorageFault((store) => store.unreadableKeys.add(key))).rejects.toThrow(key);
   });
 });
 
@@ -228,7 +232,7 @@ describe.each([
   ["is not JSON", '{"current":'],
   ["does not match its schema", '{"current":"three"}'],
 ])("a value that %s", (_, text) => {
-  const launchWithInvalidStreak = () => launchWithDamage((store) => store.entries.set(STREAK_RECORD.key, text));
+  const launchWithInvalidStreak = () => launchWithStorageFault((store) => store.entries.set(STREAK_RECORD.key, text));
 
   test("is kept under a backup key when an answer replaces it", async () => {
     const app = await launchWithInvalidStreak();
@@ -263,7 +267,7 @@ describe("an invalid journal", () => {
   const TEXT = '{"entries":[["progress/str';
 
   test("is reported, and the records load", async () => {
-    const app = await launchWithDamage((store) => store.entries.set("journal", TEXT));
+    const app = await launchWithStorageFault((store) => store.entries.set("journal", TEXT));
 
     expect(app.records.state.getState().hasInvalidValue).toBe(true);
     expect(await countAnswers(app)).toEqual([1, 1, 1, 1, 1]);
@@ -271,7 +275,7 @@ describe("an invalid journal", () => {
 
   test.each([0, 1, 2, 3])("is kept under a backup key despite a termination after %i writes", async (writeCount) => {
     const app = await relaunchApp(
-      await launchWithDamage((store) => {
+      await launchWithStorageFault((store) => {
         store.entries.set("journal", TEXT);
         store.remainingWriteCount = writeCount;
       }),
@@ -295,7 +299,7 @@ test("a newer schema version stops the launch and changes no key or file", async
 describe("Reset", () => {
   async function resetDuringWrite(actAfterReset = async (_app) => undefined) {
     const app = await launchApp();
-    const releaseWrite = holdNextCall(app.fakes.keyValueStore, "multiSet");
+    const releaseWrite = blockNextCall(app.fakes.keyValueStore, "multiSet");
     await recordAnswer(app, { correct: false });
     await advanceTime();
     void app.settingsService.resetProgress();

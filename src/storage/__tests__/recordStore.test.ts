@@ -31,7 +31,7 @@ test("simultaneous transactions lose no update", async () => {
   expect(keyValueStore.entries.get("counter")).toBe("20");
 });
 
-test("a transaction that throws writes nothing and does not hold back the next", async () => {
+test("a transaction that throws writes nothing and does not block the next", async () => {
   const result = records.transact(async (transaction) => {
     transaction.write(COUNTER, 100);
     throw new Error("Invalid input");
