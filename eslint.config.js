@@ -40,7 +40,10 @@ const hermesRestrictions = [
 const bundleSizeRestrictions = [
   { name: "zod", message: 'Import "zod/v3": the package root bundles every locale.' },
   { name: "date-fns", message: "Import the function's own module: the package root bundles every function." },
-  { name: "@expo/vector-icons", message: "Import one icon set: the package root bundles every font." },
+  {
+    name: "@fortawesome/free-solid-svg-icons",
+    message: "Import the icon's own module: the package root bundles every icon.",
+  },
 ];
 
 module.exports = defineConfig([
