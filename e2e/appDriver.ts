@@ -108,7 +108,7 @@ export function createAppDriver(page: Page) {
       await expect(getButton(new RegExp(`^${categoryName}, [\\d,]+ clips?`))).toBeVisible({ timeout: 60_000 });
     },
 
-    /** Drags the first matching row to the left, and returns the function that lets go of it. */
+    /** Drags the first matching row to the left, and returns the function that releases it. */
     async swipeRow(name: RegExp): Promise<() => Promise<void>> {
       await getButton(name)
         .first()

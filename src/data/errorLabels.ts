@@ -10,5 +10,5 @@ export const ERROR_CAUSE_LABELS: Record<ErrorCause, { title: string; example: st
   dayMonthSwap: { title: "Day and month", example: "3.7. typed as 7.3." },
   zeroCount: { title: "Counting zeros", example: "1005 typed as 105" },
   invalidFormat: { title: "Answer format", example: "7:30 typed as 730" },
-  distractor: { title: "Distracting numbers", example: "Old price, not the new" },
+  distractor: { title: "Decoy numbers", example: "Old price for new" },
 };

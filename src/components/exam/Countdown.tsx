@@ -9,11 +9,15 @@ import { formatCount } from "@/utils/formatting";
 type Props = { deadline: number; limitSeconds: number };
 
 const URGENT_SECONDS = 5;
+
+/** An exam has no speed selector, which leaves room for a legible ring on a small phone. */
+const MIN_DIAMETER = 82;
+
 const { text, track, highlight, urgent } = ON_PLAYER_COLORS;
 
 /** Holds the ticking state, so that nothing else renders each second. */
 export function Countdown({ deadline, limitSeconds }: Props) {
-  const diameter = usePlayerDiameter();
+  const diameter = Math.max(MIN_DIAMETER, usePlayerDiameter());
   const secondsLeft = useSecondsLeft(deadline, limitSeconds);
   const isUrgent = secondsLeft <= URGENT_SECONDS;
   useAnnouncement(isUrgent ? `${URGENT_SECONDS} seconds left` : null);
