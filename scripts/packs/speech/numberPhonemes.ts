@@ -2,7 +2,7 @@
  * The morphemes of number words in eSpeak's notation. Its own rules fail inside compounds: "vier" gets [v],
  * "vierzig" a long vowel, and "achthundert" loses its [h].
  */
-const CARDINAL_STEMS: Record<string, string> = {
+const CARDINAL_STEMS = {
   null: "n'Ul",
   ein: "_!'aIn",
   eins: "_!'aIns",
@@ -37,16 +37,16 @@ const CARDINAL_STEMS: Record<string, string> = {
   tausend: "t'aUz@nt",
 };
 
-const IRREGULAR_ORDINAL_STEMS: Record<string, string> = {
+const IRREGULAR_ORDINAL_STEMS = {
   erst: "_!'e:rst",
   dritt: "dr'It",
   siebt: "z'i:pt",
   acht: "_!'axt",
 };
 
-const ORDINAL_ENDINGS: Record<string, string> = { e: "@", en: "@n", er: "3", es: "@s", em: "@m" };
+const ORDINAL_ENDINGS = { e: "@", en: "@n", er: "3", es: "@s", em: "@m" };
 
-const MORPHEMES: Record<string, string> = {
+const MORPHEMES = {
   ...CARDINAL_STEMS,
   ...IRREGULAR_ORDINAL_STEMS,
   ...ORDINAL_ENDINGS,
@@ -54,6 +54,8 @@ const MORPHEMES: Record<string, string> = {
   t: "t",
   st: "st",
 };
+
+export type NumberMorpheme = keyof typeof MORPHEMES;
 
 const CARDINAL = `(${formatAlternatives(CARDINAL_STEMS)})`;
 const ORDINAL_STEM = `(${CARDINAL}(?<!ein|eins|null)s?t|${formatAlternatives(IRREGULAR_ORDINAL_STEMS)})`;
@@ -65,14 +67,17 @@ export function isNumberWord(word: string): boolean {
   return NUMBER_WORD_PATTERN.test(word);
 }
 
+/** Returns the morphemes of a cardinal or an ordinal, or else undefined. */
+export function splitNumberWord(word: string): NumberMorpheme[] | undefined {
+  // The article "ein" must stay unstressed, and both engines read it correctly.
+  if (!isNumberWord(word) || word.toLowerCase() === "ein") return undefined;
+  return word.toLowerCase().match(MORPHEME_PATTERN) as NumberMorpheme[];
+}
+
 /** Returns the phonemes of a cardinal or an ordinal with the primary stress on its first stem, or else undefined. */
 export function getNumberPhonemes(word: string): string | undefined {
-  // The article "ein" must stay unstressed, and eSpeak reads it correctly.
-  if (!isNumberWord(word) || word.toLowerCase() === "ein") return undefined;
-  return word
-    .toLowerCase()
-    .match(MORPHEME_PATTERN)
-    ?.map((morpheme, index) => (index === 0 ? MORPHEMES[morpheme] : MORPHEMES[morpheme]?.replace("'", ",")))
+  return splitNumberWord(word)
+    ?.map((morpheme, index) => (index === 0 ? MORPHEMES[morpheme] : MORPHEMES[morpheme].replace("'", ",")))
     .join("");
 }
 

@@ -3,7 +3,7 @@ import { readFile } from "node:fs/promises";
 import { decodeAudio } from "../audio/codec";
 import { runProgram } from "../runProgram";
 import { withTemporaryFile } from "../withTemporaryFile";
-import { isNumberWord } from "./numberPhonemes";
+import { getPicoNumberPhonemes, STRESSED_EIN } from "./picoNumberPhonemes";
 import { findPronunciation } from "./pronunciations";
 import type { SpeechSynthesizer } from "./speechSynthesizer";
 import { createSpeechText } from "./speechText";
@@ -17,8 +17,8 @@ const EQUALIZER = "gain -9 treble 10 2500 0.5".split(" ");
 /** Raises Pico's weak fricatives by up to 10 dB: the end of "sechzig" would be lost on a phone speaker. */
 const COMPRESSOR = "compand 0.003,0.02 6:-80,-80,-65,-62,-52,-42,-30,-28,0,-4 0 -90 0.005".split(" ");
 
-/** The parts of number compounds that have an entry in the pronunciation table. */
-const CORRECTED_PART_PATTERN = /(vierzig(?!ste)|vierzehn(?!te)|neunhundert)/i;
+/** Pico reads every "ein" as the unstressed article, but before a unit it is the number. */
+const NUMERAL_EIN_PATTERN = /\bein(?= (?:Uhr|Euro|Cent)\b)/gi;
 
 /** SVOX Pico, de-DE. */
 export const picoSynthesizer: SpeechSynthesizer = {
@@ -32,13 +32,12 @@ export const picoSynthesizer: SpeechSynthesizer = {
 
 export function createPicoMarkup(text: string): string {
   const speechText = createSpeechText(text, (word) => {
-    const parts = isNumberWord(word) ? word.split(CORRECTED_PART_PATTERN).filter(Boolean) : [word];
-    return parts.map(applyPronunciation).join(" ");
-  });
+    const phonemes = findPronunciation(word, "pico") ?? getPicoNumberPhonemes(word);
+    return phonemes ? formatPhonemeTag(phonemes) : word;
+  }).replace(NUMERAL_EIN_PATTERN, formatPhonemeTag(STRESSED_EIN));
   return `<speed level='${SPEED_PERCENT}'>${speechText}</speed>`;
 }
 
-function applyPronunciation(word: string): string {
-  const phonemes = findPronunciation(word, "pico");
-  return phonemes ? `<phoneme ph='${phonemes}'/>` : word;
+function formatPhonemeTag(phonemes: string): string {
+  return `<phoneme ph='${phonemes}'/>`;
 }
