@@ -41,13 +41,15 @@ defineScenario("failures", async ({ app, capture }) => {
   await app.tapButton("Close");
   await capture("app-failed-write");
 
+  // The change of color scheme renders Practice again, which formats numbers.
   await page.evaluate(() => {
-    Reflect.set(Number.prototype, "toFixed", () => {
+    Reflect.set(Number.prototype, "toLocaleString", () => {
       throw new Error("Render failure");
     });
   });
-  await app.openTab("Stats");
+  await page.emulateMedia({ colorScheme: "dark" });
   await app.getText("Something went wrong").waitFor();
+  await page.emulateMedia({ colorScheme: "light" });
   await capture("app-error-boundary");
 
   await page.addInitScript(() => {

@@ -26,19 +26,23 @@ export function defineScenario(title: string, scenario: Scenario): void {
       if (fontScale !== 1) await emulateFontScale(page, fontScale);
       const driver = createAppDriver(page);
 
+      async function setColorScheme(colorScheme: "light" | "dark") {
+        await page.emulateMedia({ colorScheme });
+        await page.evaluate(
+          () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+        );
+      }
+
       async function capture(name: string, settleMs = SETTLE_MS) {
         await page.waitForTimeout(settleMs);
         for (const colorScheme of colorSchemes) {
-          await page.emulateMedia({ colorScheme });
-          await page.evaluate(
-            () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
-          );
+          await setColorScheme(colorScheme);
           await page.screenshot({
             path: `${OUTPUT_DIRECTORY}/${deviceName}-${colorScheme}/${name}.png`,
             style: HIDDEN_OVERLAYS,
           });
         }
-        await page.emulateMedia({ colorScheme: "light" });
+        await setColorScheme("light");
       }
 
       await scenario({

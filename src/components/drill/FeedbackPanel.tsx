@@ -70,12 +70,15 @@ export function FeedbackPanel({ run, answer }: Props) {
 }
 
 function FeedbackDetails({ item, userAnswer, correct }: AnsweredItem) {
-  const { contentWidth } = useLayout();
+  const { contentWidth, isTall } = useLayout();
   const entrance = useMotion(FADE_IN_UP);
   const Details = correct ? CorrectAnswerDetails : WrongAnswerDetails;
   return (
     <SheetScroll>
-      <Animated.View testID="feedback-details" style={[styles.details, correct && styles.correctDetails, entrance]}>
+      <Animated.View
+        testID="feedback-details"
+        style={[styles.details, (correct || isTall) && styles.centeredDetails, entrance]}
+      >
         <Details item={item} userAnswer={userAnswer} width={contentWidth} />
       </Animated.View>
     </SheetScroll>
@@ -87,6 +90,6 @@ const styles = StyleSheet.create({
   compactVerdict: { height: 48, paddingTop: 6 },
   verdictText: { flex: 1, fontSize: 26, lineHeight: 32 },
   details: { flexGrow: 1, gap: 11 },
-  correctDetails: { justifyContent: "center", gap: 14, paddingBottom: 16 },
+  centeredDetails: { justifyContent: "center", gap: 14, paddingBottom: 16 },
   next: { marginTop: "auto" },
 });

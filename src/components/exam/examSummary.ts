@@ -13,6 +13,8 @@ export function summarizeExam(
     score,
     isPassed: score >= PASS_PERCENT,
     day: capitalize(formatDay(toLocalDate(new Date(startedAt)), today)),
-    conditions: `${formatCount(total, "question")} · ${examSecondsPerQ}\u00a0s · ${formatCount(examMaxReplays ?? 0, "replay")}`,
+    conditions: [formatCount(total, "question"), `${examSecondsPerQ} s`, formatCount(examMaxReplays ?? 0, "replay")]
+      .map((condition) => condition.replace(" ", "\u00a0"))
+      .join(" · "),
   };
 }
