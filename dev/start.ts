@@ -6,6 +6,7 @@ import { listenOnPort } from "../server/listenOnPort";
 import { createPackHost, DEFAULT_PACK_HOST_PORT } from "../server/packHost";
 
 const DEFAULT_APP_PORT = 8081;
+const PARENT_POLL_INTERVAL_MS = 500;
 
 /** Checked here, because Expo would offer another port instead of failing. */
 async function findAppPort(): Promise<number> {
@@ -33,6 +34,11 @@ async function startPreview() {
     },
   });
   for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.on(signal, () => expo.kill("SIGTERM"));
+  // A signal to npm alone ends its shell, which does not pass the signal on.
+  const parentId = process.ppid;
+  setInterval(() => {
+    if (process.ppid !== parentId) expo.kill("SIGTERM");
+  }, PARENT_POLL_INTERVAL_MS);
   expo.on("exit", (code) => process.exit(code ?? 0));
 
   console.log(

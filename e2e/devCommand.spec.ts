@@ -36,15 +36,29 @@ test("a busy port gives a message that names the fix", async () => {
   expect(errorOutput).toContain(`Port ${port} is in use. Stop the program that uses it, or set PORT to another port.`);
 });
 
-test("Ctrl-C leaves no process behind", async () => {
+/** Returns the process id of npm, which is also the id of its process group. */
+async function startDevCommand(): Promise<number> {
   const [app, packHost] = [await occupyFreePort(), await occupyFreePort()];
   await Promise.all([app, packHost].map(({ server }) => once(server.close(), "close")));
-  const groupId = spawnDevCommand(app.port, packHost.port).pid!;
+  const { pid } = spawnDevCommand(app.port, packHost.port);
   await expect(async () => expect((await fetch(`http://localhost:${app.port}`)).ok).toBe(true)).toPass({
     timeout: 120_000,
   });
+  return pid!;
+}
+
+test("Ctrl-C leaves no process behind", async () => {
+  const groupId = await startDevCommand();
 
   process.kill(-groupId, "SIGINT");
 
   await expect.poll(() => isGroupRunning(groupId)).toBe(false);
+});
+
+test("terminating npm alone leaves no process behind", async () => {
+  const processId = await startDevCommand();
+
+  process.kill(processId, "SIGTERM");
+
+  await expect.poll(() => isGroupRunning(processId)).toBe(false);
 });
