@@ -37,7 +37,7 @@ const dependencies: Dependencies = {
   createId: () => crypto.randomUUID(),
 };
 
-/** Installs all packs and records 30 days of answers, unless this browser already has data. */
+/** Installs all packs and records 30 days of answers, unless this browser already has a pack. */
 async function installSampleData() {
   const { packInstaller, packLibrary, records } = await openServices(dependencies);
   if (CATEGORIES.some((category) => packLibrary.state.getState()[category])) return;

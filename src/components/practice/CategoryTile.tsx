@@ -11,6 +11,7 @@ import { Touchable } from "@/components/common/Touchable";
 import { usePackDownload } from "@/components/common/usePackDownload";
 import { useAppNavigation } from "@/components/navigation/routes";
 import type { Category, Difficulty } from "@/data/packSchemas";
+import { isTransferRunning } from "@/data/packStatus";
 import { useIndexRefresh, usePack } from "@/hooks/usePacks";
 import { useServices } from "@/hooks/useServices";
 import { CARD_RADIUS, MIN_TOUCH_SIZE } from "@/theme/metrics";
@@ -37,6 +38,7 @@ export function CategoryTile({ category, width, accuracy, difficulty }: Props) {
   const { english, german } = CATEGORY_NAMES[category];
   const chipTone = { text: palette.text, tint: colors.card };
   const isNarrow = width < NARROW_TILE_WIDTH;
+  const isDownloading = pack.status === "downloading";
   const installedText =
     installed && formatCount(installed.itemCount, "clip") + (accuracy === null ? "" : ` · ${accuracy}%`);
   const detail = describePack(pack, installed !== undefined) ?? installedText;
@@ -83,30 +85,25 @@ export function CategoryTile({ category, width, accuracy, difficulty }: Props) {
       </View>
 
       <View style={styles.controls}>
-        {pack.status === "downloading" && (
-          <View style={styles.transfer}>
+        {isTransferRunning(pack) && (
+          <View style={[styles.transfer, !isDownloading && styles.installation]}>
             <View style={styles.transferBar}>
               <ProgressBar
                 label={`${english} download`}
-                fraction={pack.downloadedBytes / (pack.sizeBytes || 1)}
+                fraction={isDownloading ? pack.downloadedBytes / (pack.sizeBytes || 1) : 1}
                 color={palette.fill}
                 trackColor={colors.card}
               />
             </View>
-            <IconButton
-              icon="wrong"
-              size={18}
-              label={`Cancel ${english} download`}
-              color={palette.text}
-              onPress={() => packInstaller.cancelTransfer(category)}
-            />
-          </View>
-        )}
-        {pack.status === "installing" && (
-          <View style={[styles.transfer, styles.installation]}>
-            <View style={styles.transferBar}>
-              <ProgressBar label={`${english} download`} fraction={1} color={palette.fill} trackColor={colors.card} />
-            </View>
+            {isDownloading && (
+              <IconButton
+                icon="wrong"
+                size={18}
+                label={`Cancel ${english} download`}
+                color={palette.text}
+                onPress={() => packInstaller.cancelTransfer(category)}
+              />
+            )}
           </View>
         )}
         {pack.status === "failed" && (
